@@ -1,0 +1,14 @@
+/** Creates the listener set behind a fake's `subscribe` method. */
+export const createEmitter = () => {
+    const listeners = new Set();
+
+    return {
+        subscribe: (listener) => {
+            listeners.add(listener);
+            return () => {
+                listeners.delete(listener);
+            };
+        },
+        emit: (value) => [...listeners].forEach((listener) => listener(value)),
+    };
+};
