@@ -1,0 +1,75 @@
+import { useEffect, useLayoutEffect } from "react";
+import {
+    BackHandler,
+    Keyboard,
+    KeyboardAvoidingView,
+    Pressable,
+    StyleSheet,
+    View,
+} from "react-native";
+import { Portal, useTheme } from "react-native-paper";
+import Animated, { FadeIn } from "react-native-reanimated";
+import { TRANSITION_DURATION_MS } from "../theme";
+
+/**
+ * The modal layer of BottomSheet and ConfirmDialog. It calls `onDismiss` on a backdrop press, on
+ * Android back and on the VoiceOver escape gesture.
+ *
+ * It uses a Portal because a native Modal would appear above the biometric lock. `children` can
+ * therefore read only the contexts that are provided above the Portal host.
+ */
+const Overlay = ({ label, onDismiss, keyboardVerticalOffset, style, children }) => {
+    const { colors } = useTheme();
+
+    // A layout effect runs before the Portal mounts `children`, so their `autoFocus` still applies.
+    useLayoutEffect(() => {
+        Keyboard.dismiss();
+    }, []);
+
+    useEffect(() => {
+        const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+            onDismiss();
+            return true;
+        });
+        return () => subscription.remove();
+    }, [onDismiss]);
+
+    return (
+        // Outlined fields fill themselves with `colors.background`, which must match the overlay.
+        <Portal theme={{ colors: { background: colors.surface } }}>
+            <View
+                role="dialog"
+                aria-modal
+                aria-label={label}
+                onAccessibilityEscape={onDismiss}
+                style={StyleSheet.absoluteFill}
+            >
+                <Animated.View
+                    entering={FadeIn.duration(TRANSITION_DURATION_MS)}
+                    style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
+                >
+                    <Pressable
+                        accessible={false}
+                        tabIndex={-1}
+                        testID="overlay-backdrop"
+                        onPress={() => onDismiss()}
+                        style={StyleSheet.absoluteFill}
+                    />
+                </Animated.View>
+                <KeyboardAvoidingView
+                    behavior="padding"
+                    keyboardVerticalOffset={keyboardVerticalOffset}
+                    style={styles.layer}
+                >
+                    <View style={[styles.layer, style]}>{children}</View>
+                </KeyboardAvoidingView>
+            </View>
+        </Portal>
+    );
+};
+
+const styles = StyleSheet.create({
+    layer: { flex: 1, overflow: "hidden", pointerEvents: "box-none" },
+});
+
+export default Overlay;

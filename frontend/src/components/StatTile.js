@@ -1,0 +1,42 @@
+import { StyleSheet, useWindowDimensions } from "react-native";
+import { Text, useTheme } from "react-native-paper";
+import { spacing } from "../theme";
+import SecondaryText from "./SecondaryText";
+import SurfaceCard from "./SurfaceCard";
+
+const NARROW_WINDOW_WIDTH = 360;
+
+/** A figure over its label, named "12,480 Voters". A numeric `value` gets group separators. */
+const StatTile = ({ value, label, tone, onPress }) => {
+    const { tones } = useTheme();
+    const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+    const displayValue = typeof value === "number" ? value.toLocaleString("en-US") : value;
+
+    return (
+        <SurfaceCard
+            accessible
+            role={onPress ? "button" : "group"}
+            aria-label={`${displayValue} ${label}`}
+            onPress={onPress}
+            style={[styles.tile, isNarrow && styles.narrowTile]}
+        >
+            <Text
+                variant="titleLarge"
+                adjustsFontSizeToFit
+                numberOfLines={1}
+                style={[!isNarrow && styles.value, tone && { color: tones[tone].foreground }]}
+            >
+                {displayValue}
+            </Text>
+            <SecondaryText variant={isNarrow ? "bodySmall" : "bodyMedium"}>{label}</SecondaryText>
+        </SurfaceCard>
+    );
+};
+
+const styles = StyleSheet.create({
+    tile: { flexGrow: 1, gap: 0, paddingHorizontal: spacing.md, paddingVertical: 10 },
+    narrowTile: { paddingHorizontal: spacing.sm },
+    value: { fontSize: 22, lineHeight: 26 },
+});
+
+export default StatTile;
