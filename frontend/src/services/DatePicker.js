@@ -15,6 +15,18 @@ const getInitialDate = (value, minimumDate) => {
     return minimumDate && isoDate < minimumDate ? minimumDate : isoDate;
 };
 
+/** Android rejects a dismissal while the activity is stopped, so retry on the next state change. */
+const closeAndroidDialog = async () => {
+    try {
+        await DateTimePickerAndroid.dismiss("date");
+    } catch {
+        const subscription = AppState.addEventListener("change", () => {
+            subscription.remove();
+            closeAndroidDialog();
+        });
+    }
+};
+
 // The library's declarative Android component reopens the dialog whenever a callback prop changes.
 const AndroidDatePicker = ({ value, minimumDate, onConfirm, onDismiss }) => {
     const confirmDate = useEffectEvent((date) => onConfirm(formatIsoDate(date)));
@@ -40,7 +52,7 @@ const AndroidDatePicker = ({ value, minimumDate, onConfirm, onDismiss }) => {
         });
         return () => {
             subscription.remove();
-            DateTimePickerAndroid.dismiss("date");
+            closeAndroidDialog();
         };
     }, []);
 

@@ -29,12 +29,13 @@ const ensureAndroidChannel = async () => {
     }
 };
 
-// Android 13 and later report status="denied" before the first prompt, with canAskAgain=true.
-const convertPermission = ({ status, canAskAgain }) => {
+const convertPermission = ({ status, granted, canAskAgain }) => {
     if (status === "granted") {
         return "granted";
     }
-    return canAskAgain ? "undetermined" : "denied";
+    // Android 13 and later report status="denied" before the first prompt too. With granted=true,
+    // notifications are disabled in the settings and no prompt can enable them.
+    return canAskAgain && !granted ? "undetermined" : "denied";
 };
 
 const convertNotification = ({ request: { identifier, content } }) => ({
