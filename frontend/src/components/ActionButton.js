@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
         paddingVertical: spacing.xs,
     },
     loading: { opacity: 0.85 },
-    label: { flexShrink: 1, textAlign: "center" },
+    label: { flexShrink: 1, minWidth: 0, textAlign: "center" },
 });
 
 export default ActionButton;

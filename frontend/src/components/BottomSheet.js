@@ -94,7 +94,7 @@ const styles = StyleSheet.create({
         paddingRight: 6,
         paddingTop: spacing.md,
     },
-    title: { flex: 1 },
+    title: { flex: 1, minWidth: 0 },
     body: { flexGrow: 1, flexShrink: 1 },
     padded: {
         gap: spacing.md,

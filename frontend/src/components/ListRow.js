@@ -1,6 +1,6 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Text, useTheme } from "react-native-paper";
-import { MIN_TOUCH_SIZE, spacing } from "../theme";
+import { MIN_TOUCH_SIZE, NARROW_WINDOW_WIDTH, spacing } from "../theme";
 import AppIcon from "./AppIcon";
 import SecondaryText from "./SecondaryText";
 import Touchable from "./Touchable";
@@ -30,7 +30,8 @@ const ListRow = ({
     ...rowProps
 }) => {
     const { colors } = useTheme();
-    const rowStyle = [styles.row, isPadded && styles.padded, style];
+    const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+    const rowStyle = [styles.row, isNarrow && styles.narrowRow, isPadded && styles.padded, style];
 
     const content = (
         <>
@@ -90,11 +91,12 @@ const styles = StyleSheet.create({
         gap: spacing.md,
         minHeight: MIN_TOUCH_SIZE,
     },
+    narrowRow: { gap: spacing.sm },
     padded: { minHeight: 54, paddingHorizontal: spacing.lg, paddingVertical: 10 },
     lines: { flex: 1 },
     titleLine: { alignItems: "center", flexDirection: "row", gap: spacing.xs },
-    title: { flexShrink: 1 },
-    trailing: { alignItems: "flex-end", gap: 2, maxWidth: "50%" },
+    title: { flexShrink: 1, minWidth: 0 },
+    trailing: { alignItems: "flex-end", gap: 2, maxWidth: "45%" },
     trailingAction: { paddingRight: spacing.sm },
 });
 

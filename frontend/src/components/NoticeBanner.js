@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
         minHeight: 48,
         paddingHorizontal: 14,
     },
-    message: { flex: 1, paddingVertical: spacing.md },
+    message: { flex: 1, minWidth: 0, paddingVertical: spacing.md },
     action: { maxWidth: "40%" },
 });
 

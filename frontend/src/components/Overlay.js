@@ -1,4 +1,4 @@
-import { useEffect, useLayoutEffect } from "react";
+import { useEffect, useEffectEvent, useLayoutEffect } from "react";
 import {
     BackHandler,
     Keyboard,
@@ -26,13 +26,16 @@ const Overlay = ({ label, onDismiss, keyboardVerticalOffset, style, children }) 
         Keyboard.dismiss();
     }, []);
 
+    const handleBackPress = useEffectEvent(() => {
+        onDismiss();
+        return true;
+    });
+
+    // Subscribe once: the newest listener runs first, so the top overlay must stay the newest.
     useEffect(() => {
-        const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-            onDismiss();
-            return true;
-        });
+        const subscription = BackHandler.addEventListener("hardwareBackPress", handleBackPress);
         return () => subscription.remove();
-    }, [onDismiss]);
+    }, []);
 
     return (
         // Outlined fields fill themselves with `colors.background`, which must match the overlay.

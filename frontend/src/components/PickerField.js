@@ -75,6 +75,7 @@ const PickerField = ({
     );
 };
 
+// The dimensions match Paper's outlined TextInput.
 const styles = StyleSheet.create({
     container: { justifyContent: "center", marginTop: 6 },
     field: {
@@ -83,12 +84,13 @@ const styles = StyleSheet.create({
         borderWidth: 1,
         flexDirection: "row",
         gap: spacing.sm,
-        minHeight: 56,
-        padding: 15,
+        minHeight: 50,
+        paddingHorizontal: 15,
+        paddingVertical: spacing.md,
     },
     clearableField: { paddingRight: MIN_TOUCH_SIZE + spacing.sm },
     floatingLabel: { left: 10, paddingHorizontal: 5, position: "absolute", top: -9 },
-    value: { flex: 1 },
+    value: { flex: 1, minWidth: 0 },
     clearButton: { position: "absolute", right: 6 },
 });
 

@@ -27,7 +27,7 @@ const styles = StyleSheet.create({
         flexWrap: "wrap",
         justifyContent: "space-between",
     },
-    title: { flexShrink: 1 },
+    title: { flexShrink: 1, minWidth: 0 },
     action: { marginVertical: -10 },
 });
 

@@ -1,10 +1,8 @@
 import { StyleSheet, useWindowDimensions } from "react-native";
 import { Text, useTheme } from "react-native-paper";
-import { spacing } from "../theme";
+import { NARROW_WINDOW_WIDTH, spacing } from "../theme";
 import SecondaryText from "./SecondaryText";
 import SurfaceCard from "./SurfaceCard";
-
-const NARROW_WINDOW_WIDTH = 360;
 
 /** A figure over its label, named "12,480 Voters". A numeric `value` gets group separators. */
 const StatTile = ({ value, label, tone, onPress }) => {

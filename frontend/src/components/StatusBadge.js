@@ -30,7 +30,7 @@ const styles = StyleSheet.create({
         paddingHorizontal: spacing.sm,
         paddingVertical: 3,
     },
-    label: { flexShrink: 1 },
+    label: { flexShrink: 1, minWidth: 0 },
 });
 
 export default StatusBadge;

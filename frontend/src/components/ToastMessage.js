@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
         paddingVertical: 14,
         pointerEvents: "none",
     },
-    message: { flex: 1 },
+    message: { flex: 1, minWidth: 0 },
 });
 
 export default ToastMessage;

@@ -4,7 +4,7 @@ import { darkPalette, lightPalette } from "./palettes";
 import { radius } from "./tokens";
 
 export { brandColors } from "./palettes";
-export { MIN_TOUCH_SIZE, radius, spacing, TRANSITION_DURATION_MS } from "./tokens";
+export * from "./tokens";
 
 /**
  * A key of `theme.tones`.
