@@ -1,0 +1,33 @@
+"""Route dependencies that authenticate the caller."""
+
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import Depends
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+
+from kinvass.accounts.models import UserSession
+from kinvass.accounts.sessions import authenticate_token
+from kinvass.config import SettingsDependency
+from kinvass.database import SessionDependency
+from kinvass.errors import UnauthorizedError
+
+Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
+
+
+def get_user_session(
+    session: SessionDependency, settings: SettingsDependency, credentials: Credentials
+) -> UserSession:
+    if credentials is None:
+        raise UnauthorizedError("Sign in to continue.")
+    return authenticate_token(session, token=credentials.credentials, settings=settings)
+
+
+CurrentUserSession = Annotated[UserSession, Depends(get_user_session)]
+
+
+async def get_user_id(user_session: CurrentUserSession) -> UUID:
+    return user_session.user_id
+
+
+CurrentUserId = Annotated[UUID, Depends(get_user_id)]

@@ -1,0 +1,54 @@
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID
+
+from email_validator import EmailNotValidError, validate_email
+from pydantic import AfterValidator, Field
+
+from kinvass.schema_base import Name, RequestModel, ResponseModel
+
+# bcrypt's input limit.
+MAX_PASSWORD_BYTES = 72
+
+
+def _normalize_email(text: str) -> str:
+    try:
+        return validate_email(text.strip(), check_deliverability=False).normalized.lower()
+    except EmailNotValidError as error:
+        raise ValueError("Enter a valid e-mail address.") from error
+
+
+def _reject_long_password(password: str) -> str:
+    if len(password.encode()) > MAX_PASSWORD_BYTES:
+        raise ValueError(
+            f"Use at most {MAX_PASSWORD_BYTES} characters, or fewer with accents or emoji."
+        )
+    return password
+
+
+Email = Annotated[str, Field(min_length=1, max_length=254), AfterValidator(_normalize_email)]
+Password = Annotated[str, Field(min_length=1), AfterValidator(_reject_long_password)]
+NewPassword = Annotated[str, Field(min_length=8), AfterValidator(_reject_long_password)]
+
+
+class SignUpRequest(RequestModel):
+    email: Email
+    password: NewPassword
+    display_name: Name
+
+
+class SignInRequest(RequestModel):
+    email: Email
+    password: Password
+
+
+class UserResponse(ResponseModel):
+    id: UUID
+    email: str
+    display_name: str
+    created_at: datetime
+
+
+class SessionResponse(ResponseModel):
+    token: str
+    user: UserResponse

@@ -1,0 +1,45 @@
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from kinvass.accounts.models import User
+from kinvass.model_base import Base, CreationTime, PrimaryKey
+
+
+class Role(StrEnum):
+    MANAGER = auto()
+    VOLUNTEER = auto()
+
+
+class MembershipStatus(StrEnum):
+    ACTIVE = auto()
+    REMOVED = auto()
+
+
+class Campaign(Base):
+    __tablename__ = "campaigns"
+
+    id: Mapped[PrimaryKey]
+    name: Mapped[str]
+    invite_code: Mapped[str] = mapped_column(unique=True)
+    is_joining_open: Mapped[bool] = mapped_column(default=True)
+    region_code: Mapped[str]
+    time_zone: Mapped[str]
+    created_by: Mapped[UUID | None] = mapped_column(ForeignKey(User.id, ondelete="SET NULL"))
+    created_at: Mapped[CreationTime]
+
+
+class Membership(Base):
+    __tablename__ = "memberships"
+    __table_args__ = (UniqueConstraint("campaign_id", "user_id"),)
+
+    id: Mapped[PrimaryKey]
+    campaign_id: Mapped[UUID] = mapped_column(ForeignKey(Campaign.id, ondelete="CASCADE"))
+    user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), index=True)
+    role: Mapped[Role]
+    status: Mapped[MembershipStatus] = mapped_column(default=MembershipStatus.ACTIVE)
+    joined_at: Mapped[CreationTime]
+
+    user: Mapped[User] = relationship()

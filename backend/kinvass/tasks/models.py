@@ -1,0 +1,95 @@
+from datetime import date, datetime
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from kinvass.accounts.models import User
+from kinvass.campaigns.models import Campaign
+from kinvass.elections.models import Election
+from kinvass.model_base import Base, CreationTime, PrimaryKey
+from kinvass.voters.models import Voter
+
+
+class TaskType(StrEnum):
+    CALLS = auto()
+    TEXTS = auto()
+    CANVASS = auto()
+    EVENT = auto()
+    OTHER = auto()
+
+
+class TaskStatus(StrEnum):
+    OPEN = auto()
+    IN_PROGRESS = auto()
+    DONE = auto()
+    CANCELLED = auto()
+
+
+class AssignmentStatus(StrEnum):
+    OPEN = auto()
+    IN_PROGRESS = auto()
+    DONE = auto()
+
+
+class StreetSide(StrEnum):
+    ODD = auto()
+    EVEN = auto()
+
+
+UNFINISHED_TASK_STATUSES = (TaskStatus.OPEN, TaskStatus.IN_PROGRESS)
+
+
+class Task(Base):
+    __tablename__ = "tasks"
+
+    id: Mapped[PrimaryKey]
+    campaign_id: Mapped[UUID] = mapped_column(
+        ForeignKey(Campaign.id, ondelete="CASCADE"), index=True
+    )
+    election_id: Mapped[UUID] = mapped_column(
+        ForeignKey(Election.id, ondelete="CASCADE"), index=True
+    )
+    title: Mapped[str]
+    type: Mapped[TaskType]
+    description: Mapped[str | None]
+    script: Mapped[str | None]
+    due_date: Mapped[date | None]
+    status: Mapped[TaskStatus] = mapped_column(default=TaskStatus.OPEN)
+    is_split: Mapped[bool] = mapped_column(default=False)
+    cancelled_at: Mapped[datetime | None]
+    created_by: Mapped[UUID | None] = mapped_column(ForeignKey(User.id, ondelete="SET NULL"))
+    created_at: Mapped[CreationTime]
+
+    assignments: Mapped[list["TaskAssignment"]] = relationship(
+        cascade="all, delete-orphan", passive_deletes=True
+    )
+
+
+class TaskAssignment(Base):
+    __tablename__ = "task_assignments"
+    __table_args__ = (UniqueConstraint("task_id", "user_id"),)
+
+    id: Mapped[PrimaryKey]
+    task_id: Mapped[UUID] = mapped_column(ForeignKey(Task.id, ondelete="CASCADE"))
+    user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), index=True)
+    status: Mapped[AssignmentStatus] = mapped_column(default=AssignmentStatus.OPEN)
+    completed_at: Mapped[datetime | None]
+
+    user: Mapped[User] = relationship()
+
+
+class TaskVoter(Base):
+    __tablename__ = "task_voters"
+
+    task_id: Mapped[UUID] = mapped_column(ForeignKey(Task.id, ondelete="CASCADE"), primary_key=True)
+    voter_id: Mapped[UUID] = mapped_column(
+        ForeignKey(Voter.id, ondelete="CASCADE"), primary_key=True, index=True
+    )
+    # Null when the voter is on the list of every assignee.
+    assignee_id: Mapped[UUID | None] = mapped_column(ForeignKey(User.id, ondelete="SET NULL"))
+    sort_index: Mapped[int]
+    # Voters of one task with equal `door_index` live at the same address.
+    door_index: Mapped[int]
+    street_side: Mapped[StreetSide | None]

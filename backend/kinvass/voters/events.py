@@ -1,0 +1,34 @@
+"""Live events about one voter."""
+
+from uuid import UUID
+
+from sqlalchemy import select, union
+from sqlalchemy.orm import Session
+
+from kinvass.events.publisher import publish_campaign_event
+from kinvass.events.schemas import EventTopic
+from kinvass.matches.models import ContactMatch
+from kinvass.tasks.models import TaskVoter
+from kinvass.tasks.queries import IS_ASSIGNMENT_UNFINISHED, select_assigned_voters
+from kinvass.voters.models import Voter
+
+
+def publish_voter_event(
+    session: Session, *, voter: Voter, user_id: UUID, topic: EventTopic = EventTopic.VOTERS
+) -> None:
+    """Address the managers, `user_id`, and each volunteer whose working set holds `voter`."""
+    assignees = (
+        select_assigned_voters()
+        .where(TaskVoter.voter_id == voter.id, IS_ASSIGNMENT_UNFINISHED)
+        .subquery()
+    )
+    match_owner_ids = select(ContactMatch.user_id).where(ContactMatch.voter_id == voter.id)
+    volunteer_ids = set(session.scalars(union(select(assignees.c.user_id), match_owner_ids)))
+    volunteer_ids.update(filter(None, [user_id, voter.claimed_by, voter.follow_up_user_id]))
+    publish_campaign_event(
+        session,
+        campaign_id=voter.campaign_id,
+        topic=topic,
+        ids=[voter.id],
+        volunteer_ids=volunteer_ids,
+    )
