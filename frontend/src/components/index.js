@@ -8,6 +8,7 @@ export { default as ChipGroup } from "./ChipGroup";
 export { default as ChipRow } from "./ChipRow";
 export { default as ChoiceChip } from "./ChoiceChip";
 export { default as ConfirmDialog } from "./ConfirmDialog";
+export { default as DateField } from "./DateField";
 export { default as EmptyState } from "./EmptyState";
 export { default as ErrorState } from "./ErrorState";
 export { default as FieldError } from "./FieldError";

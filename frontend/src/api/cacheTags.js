@@ -1,0 +1,17 @@
+/** For each OpenAPI tag, the other tags whose responses change with it. */
+const DEPENDENT_TAGS = {
+    accounts: ["members"],
+    campaigns: ["dashboard"],
+    elections: ["campaigns", "dashboard", "tasks", "voters"],
+    imports: ["campaigns", "dashboard", "matches", "tasks", "voters"],
+    matches: ["dashboard", "voters"],
+    members: ["campaigns", "dashboard", "outreach", "tasks", "voters"],
+    outreach: ["dashboard", "members", "tasks", "voters"],
+    tasks: ["dashboard"],
+    voters: ["dashboard", "matches", "members", "tasks"],
+};
+
+/** Returns the tags to invalidate after a mutation or a live event with `changedTags`. */
+export const getAffectedTags = (changedTags) => [
+    ...new Set(changedTags.flatMap((tag) => [tag, ...(DEPENDENT_TAGS[tag] ?? [])])),
+];

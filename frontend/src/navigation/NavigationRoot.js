@@ -1,0 +1,45 @@
+import { NavigationContainer, useNavigationContainerRef } from "@react-navigation/native";
+import { useMemo, useState } from "react";
+import { useTheme } from "react-native-paper";
+import { useSelector } from "react-redux";
+import { ConfirmationProvider } from "../hooks/useConfirmation";
+import { selectCurrentCampaign } from "../store/campaigns/slice";
+import { selectUserId } from "../store/session/slice";
+import { getNavigationTheme } from "../theme";
+import RootStack from "./RootStack";
+import { useDeepLinks } from "./useDeepLinks";
+import { usePendingDestination } from "./usePendingDestination";
+
+const NavigationScope = ({ userId, campaignId }) => {
+    const theme = useTheme();
+    const navigationTheme = useMemo(() => getNavigationTheme(theme), [theme]);
+    const navigationRef = useNavigationContainerRef();
+    const [isReady, setIsReady] = useState(false);
+    usePendingDestination({ navigationRef, isReady, userId, campaignId });
+
+    return (
+        <NavigationContainer
+            ref={navigationRef}
+            theme={navigationTheme}
+            documentTitle={{ enabled: false }}
+            onReady={() => setIsReady(true)}
+        >
+            <ConfirmationProvider>
+                <RootStack isSignedIn={Boolean(userId)} hasCampaign={Boolean(campaignId)} />
+            </ConfirmationProvider>
+        </NavigationContainer>
+    );
+};
+
+/** Remounts every screen when the user or the campaign changes, so none keeps the previous data. */
+const NavigationRoot = () => {
+    const userId = useSelector(selectUserId);
+    const campaignId = useSelector((state) => selectCurrentCampaign(state)?.id);
+    useDeepLinks();
+
+    return (
+        <NavigationScope key={`${userId}/${campaignId}`} userId={userId} campaignId={campaignId} />
+    );
+};
+
+export default NavigationRoot;

@@ -1,0 +1,3 @@
+import CampaignPickerScreen from "./CampaignPickerScreen";
+
+export const CAMPAIGNS_ROUTES = [{ name: "CampaignPicker", component: CampaignPickerScreen }];

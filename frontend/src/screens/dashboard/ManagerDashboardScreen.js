@@ -1,0 +1,5 @@
+import { Screen, ScreenHeader } from "../../components";
+
+const ManagerDashboardScreen = () => <Screen header={<ScreenHeader title="Dashboard" />} />;
+
+export default ManagerDashboardScreen;

@@ -1,0 +1,5 @@
+import { Screen, ScreenHeader } from "../../components";
+
+const VolunteerDashboardScreen = () => <Screen header={<ScreenHeader title="Dashboard" />} />;
+
+export default VolunteerDashboardScreen;

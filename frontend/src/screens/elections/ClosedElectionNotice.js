@@ -1,0 +1,17 @@
+import { NoticeBanner } from "../../components";
+import { useCampaign } from "../../hooks/useCampaign";
+
+/** Renders the read-only notice if the election with `electionId` is closed. */
+const ClosedElectionNotice = ({ electionId }) => {
+    const { isElectionClosed } = useCampaign();
+
+    return isElectionClosed(electionId) ? (
+        <NoticeBanner
+            tone="neutral"
+            icon="lock-outline"
+            message="This election is closed, so it's read-only."
+        />
+    ) : null;
+};
+
+export default ClosedElectionNotice;

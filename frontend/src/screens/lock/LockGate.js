@@ -1,0 +1,3 @@
+const LockGate = ({ children }) => children;
+
+export default LockGate;

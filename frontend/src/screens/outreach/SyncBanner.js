@@ -1,0 +1,3 @@
+const SyncBanner = () => null;
+
+export default SyncBanner;

@@ -1,0 +1,5 @@
+import { Screen, ScreenHeader } from "../../components";
+
+const SettingsScreen = () => <Screen header={<ScreenHeader title="Settings" />} />;
+
+export default SettingsScreen;

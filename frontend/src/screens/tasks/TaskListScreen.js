@@ -1,0 +1,5 @@
+import { Screen, ScreenHeader } from "../../components";
+
+const TaskListScreen = () => <Screen header={<ScreenHeader title="Tasks" />} />;
+
+export default TaskListScreen;

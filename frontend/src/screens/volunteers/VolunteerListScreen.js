@@ -1,0 +1,5 @@
+import { Screen, ScreenHeader } from "../../components";
+
+const VolunteerListScreen = () => <Screen header={<ScreenHeader title="Volunteers" />} />;
+
+export default VolunteerListScreen;

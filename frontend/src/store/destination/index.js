@@ -1,0 +1,3 @@
+import { destinationSlice } from "./slice";
+
+export const destinationFeature = { slices: [destinationSlice] };

@@ -1,0 +1,3 @@
+import { savedResponsesSlice } from "./slice";
+
+export const savedResponsesFeature = { persistedSlices: [savedResponsesSlice] };
