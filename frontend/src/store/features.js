@@ -2,7 +2,6 @@ import { campaignsFeature } from "./campaigns";
 import { contactSyncFeature } from "./contactSync";
 import { destinationFeature } from "./destination";
 import { deviceFeature } from "./device";
-import { followUpsFeature } from "./followUps";
 import { liveUpdatesFeature } from "./liveUpdates";
 import { lockFeature } from "./lock";
 import { notificationsFeature } from "./notifications";
@@ -24,7 +23,6 @@ export const FEATURES = [
     contactSyncFeature,
     destinationFeature,
     deviceFeature,
-    followUpsFeature,
     liveUpdatesFeature,
     lockFeature,
     notificationsFeature,
