@@ -1,8 +1,8 @@
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy import ForeignKey, UniqueConstraint, case, select
+from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
 from kinvass.accounts.models import User
 from kinvass.campaigns.models import Campaign
@@ -30,3 +30,10 @@ class ContactMatch(Base):
     created_at: Mapped[CreationTime]
 
     voter: Mapped[Voter] = relationship()
+    # Sorts priority voters first, and each group by name.
+    sort_key: Mapped[str] = column_property(
+        select(case((Voter.is_priority, "0"), else_="1") + Voter.sort_name)
+        .where(Voter.id == voter_id)
+        .correlate_except(Voter)
+        .scalar_subquery()
+    )
