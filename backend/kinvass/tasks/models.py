@@ -2,13 +2,14 @@ from datetime import date, datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy import Double, ForeignKey, UniqueConstraint, case, extract, func
+from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
 from kinvass.accounts.models import User
 from kinvass.campaigns.models import Campaign
+from kinvass.clock import get_now
 from kinvass.elections.models import Election
-from kinvass.model_base import Base, CreationTime, PrimaryKey
+from kinvass.model_base import Base, PrimaryKey
 from kinvass.voters.models import Voter
 
 
@@ -55,12 +56,24 @@ class Task(Base):
     type: Mapped[TaskType]
     description: Mapped[str | None]
     script: Mapped[str | None]
-    due_date: Mapped[date | None]
+    due_date: Mapped[date | None] = mapped_column()
     status: Mapped[TaskStatus] = mapped_column(default=TaskStatus.OPEN)
     is_split: Mapped[bool] = mapped_column(default=False)
     cancelled_at: Mapped[datetime | None]
     created_by: Mapped[UUID | None] = mapped_column(ForeignKey(User.id, ondelete="SET NULL"))
-    created_at: Mapped[CreationTime]
+    created_at: Mapped[datetime] = mapped_column(default=get_now)
+
+    is_finished: Mapped[bool] = column_property(status.not_in(UNFINISHED_TASK_STATUSES))
+    # Ascending order gives unfinished tasks by due date, and finished tasks newest first.
+    sort_value: Mapped[float] = column_property(
+        case(
+            (
+                status.in_(UNFINISHED_TASK_STATUSES),
+                extract("epoch", func.coalesce(due_date, date.max)),
+            ),
+            else_=-extract("epoch", created_at),
+        ).cast(Double)
+    )
 
     assignments: Mapped[list["TaskAssignment"]] = relationship(
         cascade="all, delete-orphan", passive_deletes=True
@@ -93,3 +106,5 @@ class TaskVoter(Base):
     # Voters of one task with equal `door_index` live at the same address.
     door_index: Mapped[int]
     street_side: Mapped[StreetSide | None]
+
+    voter: Mapped[Voter] = relationship()

@@ -1,0 +1,82 @@
+"""Progress through a task's voters, and the responses that report it."""
+
+from collections import Counter
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import exists, func, or_, select
+from sqlalchemy.orm import Session
+
+from kinvass.access import CampaignAccess
+from kinvass.clock import get_today
+from kinvass.outreach.models import Outreach
+from kinvass.tasks.access import select_tasks
+from kinvass.tasks.models import Task, TaskVoter
+from kinvass.tasks.schemas import AssignmentResponse, TaskFields, TaskResponse
+from kinvass.voters.filters import IS_CONTACTABLE
+from kinvass.voters.models import Voter
+
+IS_VOTER_COMPLETED = exists().where(
+    Outreach.task_id == TaskVoter.task_id,
+    Outreach.voter_id == TaskVoter.voter_id,
+    Outreach.voided_at.is_(None),
+)
+# A voter who has voted or must not be contacted leaves the list, unless already completed.
+IS_VOTER_LISTED = or_(IS_CONTACTABLE, IS_VOTER_COMPLETED)
+
+# The key None counts the voters that are on every assignee's list.
+CountsByAssignee = Counter[UUID | None]
+
+
+def build_task_response(session: Session, access: CampaignAccess, task_id: UUID) -> TaskResponse:
+    task = session.scalars(select_tasks().where(Task.id == task_id)).one()
+    return build_task_responses(session, access, [task])[0]
+
+
+def build_task_responses(
+    session: Session, access: CampaignAccess, tasks: Sequence[Task]
+) -> list[TaskResponse]:
+    voter_counts = {task.id: CountsByAssignee() for task in tasks}
+    completed_counts = {task.id: CountsByAssignee() for task in tasks}
+    rows = session.execute(
+        select(
+            TaskVoter.task_id,
+            TaskVoter.assignee_id,
+            func.count(),
+            func.count().filter(IS_VOTER_COMPLETED),
+        )
+        .join(Voter)
+        .where(TaskVoter.task_id.in_(voter_counts), IS_VOTER_LISTED)
+        .group_by(TaskVoter.task_id, TaskVoter.assignee_id)
+    )
+    for task_id, assignee_id, voter_count, completed_count in rows:
+        voter_counts[task_id][assignee_id] = voter_count
+        completed_counts[task_id][assignee_id] = completed_count
+
+    today = get_today(access.campaign.time_zone)
+    return [
+        TaskResponse(
+            **dict(TaskFields.model_validate(task)),
+            is_overdue=not task.is_finished and task.due_date is not None and task.due_date < today,
+            voter_count=voter_counts[task.id].total(),
+            completed_count=completed_counts[task.id].total(),
+            assignments=_build_assignments(task, voter_counts[task.id], completed_counts[task.id]),
+        )
+        for task in tasks
+    ]
+
+
+def _build_assignments(
+    task: Task, voter_counts: CountsByAssignee, completed_counts: CountsByAssignee
+) -> list[AssignmentResponse]:
+    return [
+        AssignmentResponse(
+            user_id=assignment.user_id,
+            display_name=assignment.user.display_name,
+            status=assignment.status,
+            completed_at=assignment.completed_at,
+            voter_count=voter_counts[assignment.user_id] + voter_counts[None],
+            completed_count=completed_counts[assignment.user_id] + completed_counts[None],
+        )
+        for assignment in sorted(task.assignments, key=lambda row: row.user.display_name.casefold())
+    ]
