@@ -76,7 +76,7 @@ def hand_over_assignment(
         session, campaign_id=task.campaign_id, user_ids=[body.to_user_id], field_name="toUserId"
     )
 
-    end_list_permissions(session, task=task, user_id=source.user_id)
+    end_list_permissions(session, task=task, user_ids=[source.user_id])
     transfer_voters(session, task=task, from_user_id=source.user_id, to_user_ids=[body.to_user_id])
     if source.status != AssignmentStatus.DONE:
         task.assignments.remove(source)
@@ -110,7 +110,7 @@ def remove_member_assignments(session: Session, *, campaign_id: UUID, user_id: U
     ).all()
     for task_id in task_ids:
         task = lock_task(session, task_id)
-        end_list_permissions(session, task=task, user_id=user_id)
+        end_list_permissions(session, task=task, user_ids=[user_id])
         task.assignments = [row for row in task.assignments if row.user_id != user_id]
         recompute_task_status(task)
         recipient_ids = list_unfinished_assignee_ids(session, task=task)

@@ -8,6 +8,7 @@ from itertools import accumulate
 from uuid import UUID
 
 from kinvass.tasks.addresses import Address
+from kinvass.tasks.models import StreetSide
 
 # A list may differ from an even share by this fraction in order to end where a street ends.
 STREET_BOUNDARY_TOLERANCE = 0.1

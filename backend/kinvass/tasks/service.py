@@ -78,7 +78,10 @@ def _apply_request(
 
     # An edit of the fields above must not move voters between lists that are being worked.
     if added_ids or removed_ids or voter_ids is not None or body.is_split != task.is_split:
-        end_list_permissions(session, task=task)
+        can_lists_shrink = body.is_split or voter_ids is not None
+        end_list_permissions(
+            session, task=task, user_ids=previous_ids if can_lists_shrink else removed_ids
+        )
         task.is_split = body.is_split
         task.assignments = [
             *(row for row in task.assignments if row.user_id not in removed_ids),

@@ -15,16 +15,11 @@ from kinvass.tasks.queries import select_assigned_voters
 from kinvass.voters.models import Voter
 
 
-def end_list_permissions(session: Session, *, task: Task, user_id: UUID | None = None) -> None:
-    """Keep queued entries acceptable. Call this before voters leave an assignee's list.
-
-    Without `user_id`, it applies to every assignee.
-    """
+def end_list_permissions(session: Session, *, task: Task, user_ids: Collection[UUID]) -> None:
+    """Call this before voters leave the lists of `user_ids`, so that queued entries stay valid."""
     record_ended_permissions(
         session,
-        select_assigned_voters().where(
-            Task.id == task.id, TaskAssignment.user_id == user_id if user_id else true()
-        ),
+        select_assigned_voters().where(Task.id == task.id, TaskAssignment.user_id.in_(user_ids)),
     )
 
 
