@@ -1,0 +1,93 @@
+"""The rules that decide which stored voter, if any, a row describes."""
+
+from collections import defaultdict
+from collections.abc import Iterator
+
+from kinvass.imports.issues import IssueLog
+from kinvass.imports.schemas import IssueReason
+from kinvass.imports.stored_voters import StoredVoter
+from kinvass.imports.voter_rows import VoterFields, VoterRow
+from kinvass.voters.identity import normalize_text
+
+RowMatch = tuple[VoterRow, StoredVoter | None]
+
+
+def match_rows(
+    rows: list[VoterRow], stored_voters: list[StoredVoter], issue_log: IssueLog
+) -> dict[str, RowMatch]:
+    """Return, by person key, each row to import and its stored voter. Report the other rows."""
+    matches: dict[str, RowMatch] = {}
+    for row, voter in _generate_matches(rows, stored_voters, issue_log):
+        person_key = voter.person_key if voter else row.person_key
+        if person_key in matches:
+            duplicate, row = sorted([matches[person_key][0], row], key=lambda item: item.number)
+            issue_log.add_issue(IssueReason.DUPLICATE, duplicate.number, duplicate.fields.full_name)
+        matches[person_key] = (row, voter)
+    return matches
+
+
+def _generate_matches(
+    rows: list[VoterRow], stored_voters: list[StoredVoter], issue_log: IssueLog
+) -> Iterator[RowMatch]:
+    voters_by_key = {voter.person_key: voter for voter in stored_voters}
+    voters_by_external_id = {
+        voter.fields.external_id: voter
+        for voter in sorted(stored_voters, key=lambda voter: voter.is_in_election)
+        if voter.fields.external_id
+    }
+    unmatched_rows = []
+    for row in rows:
+        external_id = row.fields.external_id or ""
+        voter = voters_by_external_id.get(external_id) or voters_by_key.get(row.person_key)
+        if voter is None:
+            unmatched_rows.append(row)
+        elif external_id and _is_other_person(row.fields, voter.fields):
+            issue_log.add_issue(IssueReason.ID_CONFLICT, row.number, external_id)
+        else:
+            yield row, voter
+    if unmatched_rows:
+        yield from _generate_name_matches(unmatched_rows, stored_voters, issue_log)
+
+
+def _generate_name_matches(
+    rows: list[VoterRow], stored_voters: list[StoredVoter], issue_log: IssueLog
+) -> Iterator[RowMatch]:
+    if not stored_voters:
+        yield from ((row, None) for row in rows)
+        return
+    voters_by_name_key = defaultdict(list)
+    for voter in stored_voters:
+        voters_by_name_key[voter.fields.build_key(external_id=None)].append(voter)
+
+    for row in rows:
+        same_name_voters = voters_by_name_key[row.fields.build_key(external_id=None)]
+        candidates = [voter for voter in same_name_voters if _has_compatible_id(row, voter)]
+        candidates = [voter for voter in candidates if voter.is_in_election] or candidates
+        if len(candidates) == 1:
+            if row.fields.external_id:
+                # The voter gains this ID, so a relative with the same name is another person.
+                same_name_voters.remove(candidates[0])
+            yield row, candidates[0]
+        elif candidates and candidates[0].is_in_election and not row.fields.external_id:
+            issue_log.add_issue(IssueReason.AMBIGUOUS_MATCH, row.number, row.fields.full_name)
+        else:
+            yield row, None
+
+
+def _has_compatible_id(row: VoterRow, voter: StoredVoter) -> bool:
+    """Spreadsheets drop leading zeros, so those do not distinguish two IDs."""
+    row_id, stored_id = row.fields.external_id, voter.fields.external_id
+    return not row_id or not stored_id or row_id.lstrip("0") == stored_id.lstrip("0")
+
+
+def _is_other_person(fields: VoterFields, stored_fields: VoterFields) -> bool:
+    if fields.address_line == stored_fields.address_line:
+        return False
+    address = normalize_text(fields.address_line or "")
+    stored_address = normalize_text(stored_fields.address_line or "")
+    name_words = set(normalize_text(fields.full_name).split())
+    stored_name_words = set(normalize_text(stored_fields.full_name).split())
+    if address and stored_address:
+        return address != stored_address and name_words != stored_name_words
+    # With an address on one side only, just a completely different name shows another person.
+    return name_words.isdisjoint(stored_name_words)

@@ -1,0 +1,104 @@
+"""Lookup of the stored voters to which the rows of a file can refer."""
+
+from collections.abc import Iterable
+from typing import Any, NamedTuple
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, case, exists, func, or_, select
+from sqlalchemy.orm import Session
+
+from kinvass.elections.models import Election
+from kinvass.imports.voter_rows import VoterFields, VoterRow
+from kinvass.voters.models import Voter
+
+# `search_text` is " <sort_name> <normalized address> <phone_e164>", and only a phone has a "+".
+NORMALIZED_ADDRESS = func.btrim(
+    func.substr(func.split_part(Voter.search_text, "+", 1), func.length(Voter.sort_name) + 2)
+)
+# The result of `build_person_key` for the voter's current values, without an ID.
+NAME_KEY = func.concat(
+    "name:",
+    Voter.sort_name,
+    "|",
+    case((Voter.address_line != "", NORMALIZED_ADDRESS), else_=Voter.phone_e164),
+)
+
+
+class StoredVoter(NamedTuple):
+    person_key: str
+    is_in_election: bool
+    support_level: int | None
+    fields: VoterFields
+
+
+def match_any_text(
+    column: SQLColumnExpression[str | None], texts: Iterable[str]
+) -> ColumnElement[bool]:
+    """Return `column IN texts` for up to 50,000 `texts` without line breaks."""
+    # psycopg sends one string much faster than an array. IS TRUE makes PostgreSQL hash the values
+    # instead of planning a join, which is quadratic when the election has no statistics yet.
+    return column.in_(select(func.unnest(func.string_to_array("\n".join(texts), "\n")))).is_(True)
+
+
+def load_stored_voters(
+    session: Session, *, election: Election, rows: list[VoterRow]
+) -> list[StoredVoter]:
+    """Return one voter per person whom `rows` can match, from `election` if the person is in it."""
+    election_ids = session.scalars(
+        select(Election.id).where(Election.campaign_id == election.campaign_id)
+    ).all()
+    is_in_campaign = Voter.election_id.in_(election_ids)
+    if not session.scalar(select(exists().where(is_in_campaign))):
+        return []
+
+    voters_by_key: dict[str, StoredVoter] = {}
+
+    def load_voters(*conditions: ColumnElement[bool]) -> None:
+        for voter in _fetch_voters(session, _select_voters(election.id).where(*conditions)):
+            if voter.is_in_election or voter.person_key not in voters_by_key:
+                voters_by_key[voter.person_key] = voter
+
+    load_voters(
+        Voter.election_id == election.id,
+        match_any_text(Voter.person_key, [row.person_key for row in rows]),
+    )
+    unmatched_rows = [row for row in rows if row.person_key not in voters_by_key]
+    if unmatched_rows:
+        load_voters(is_in_campaign, _build_candidate_condition(unmatched_rows))
+    # A person who was found in another election can be in this one under an edited name.
+    other_keys = [key for key, voter in voters_by_key.items() if not voter.is_in_election]
+    if other_keys:
+        load_voters(Voter.election_id == election.id, match_any_text(Voter.person_key, other_keys))
+    return list(voters_by_key.values())
+
+
+def lock_stored_voters(
+    session: Session, *, election_id: UUID, person_keys: Iterable[str]
+) -> list[StoredVoter]:
+    statement = _select_voters(election_id).where(
+        Voter.election_id == election_id, match_any_text(Voter.person_key, person_keys)
+    )
+    return _fetch_voters(session, statement.order_by(Voter.id).with_for_update(key_share=True))
+
+
+def _build_candidate_condition(rows: list[VoterRow]) -> ColumnElement[bool]:
+    name_keys = [row.fields.build_key(external_id=None) for row in rows]
+    return or_(
+        match_any_text(Voter.person_key, [row.person_key for row in rows]),
+        match_any_text(Voter.external_id, filter(None, [row.fields.external_id for row in rows])),
+        match_any_text(NAME_KEY, name_keys),
+    )
+
+
+def _select_voters(election_id: UUID) -> Select[*tuple[Any, ...]]:
+    field_columns = [getattr(Voter, name) for name in VoterFields._fields]
+    return select(
+        Voter.person_key, Voter.election_id == election_id, Voter.support_level, *field_columns
+    )
+
+
+def _fetch_voters(session: Session, statement: Select[*tuple[Any, ...]]) -> list[StoredVoter]:
+    return [
+        StoredVoter(person_key, is_in_election, support_level, VoterFields(*values))
+        for person_key, is_in_election, support_level, *values in session.execute(statement).all()
+    ]
