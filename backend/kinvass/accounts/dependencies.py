@@ -3,14 +3,16 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
+from kinvass.accounts.credentials import PasswordVerifier
 from kinvass.accounts.models import UserSession
 from kinvass.accounts.sessions import authenticate_token
 from kinvass.config import SettingsDependency
 from kinvass.database import SessionDependency
 from kinvass.errors import UnauthorizedError
+from kinvass.rate_limits import RateLimiterDependency
 
 Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
 
@@ -31,3 +33,12 @@ async def get_user_id(user_session: CurrentUserSession) -> UUID:
 
 
 CurrentUserId = Annotated[UUID, Depends(get_user_id)]
+
+
+async def get_password_verifier(
+    request: Request, rate_limiter: RateLimiterDependency
+) -> PasswordVerifier:
+    return PasswordVerifier(rate_limiter, request.client.host if request.client else None)
+
+
+PasswordVerifierDependency = Annotated[PasswordVerifier, Depends(get_password_verifier)]

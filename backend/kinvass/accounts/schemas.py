@@ -26,9 +26,16 @@ def _reject_long_password(password: str) -> str:
     return password
 
 
+def _normalize_reset_code(text: str) -> str:
+    return "".join(text.split()).upper()
+
+
 Email = Annotated[str, Field(min_length=1, max_length=254), AfterValidator(_normalize_email)]
 Password = Annotated[str, Field(min_length=1), AfterValidator(_reject_long_password)]
 NewPassword = Annotated[str, Field(min_length=8), AfterValidator(_reject_long_password)]
+ResetCode = Annotated[
+    str, Field(min_length=1, max_length=20), AfterValidator(_normalize_reset_code)
+]
 
 
 class SignUpRequest(RequestModel):
@@ -42,6 +49,25 @@ class SignInRequest(RequestModel):
     password: Password
 
 
+class ResetCodeRequest(RequestModel):
+    email: Email
+
+
+class PasswordResetRequest(RequestModel):
+    email: Email
+    reset_code: ResetCode
+    password: NewPassword
+
+
+class AccountUpdateRequest(RequestModel):
+    display_name: Name
+
+
+class PasswordChangeRequest(RequestModel):
+    current_password: Password
+    new_password: NewPassword
+
+
 class UserResponse(ResponseModel):
     id: UUID
     email: str
@@ -52,3 +78,12 @@ class UserResponse(ResponseModel):
 class SessionResponse(ResponseModel):
     token: str
     user: UserResponse
+
+
+class SoleManagerCampaignResponse(ResponseModel):
+    id: UUID
+    name: str
+
+
+class SoleManagerCampaignListResponse(ResponseModel):
+    items: list[SoleManagerCampaignResponse]

@@ -4,9 +4,12 @@ from datetime import timedelta
 from uuid import UUID
 
 import jwt
+from sqlalchemy import ColumnElement, delete, select, update
 from sqlalchemy.orm import Session
 
-from kinvass.accounts.models import UserSession
+from kinvass.accounts.autonomous_transaction import begin_autonomous_transaction
+from kinvass.accounts.models import User, UserSession
+from kinvass.accounts.schemas import SessionResponse, UserResponse
 from kinvass.clock import get_now
 from kinvass.config import Settings
 from kinvass.errors import UnauthorizedError
@@ -18,6 +21,14 @@ SESSION_IDLE_TIMEOUT = timedelta(days=30)
 # Limits the writes to `last_used_at` to one per interval.
 LAST_USED_UPDATE_INTERVAL = timedelta(hours=1)
 INVALID_SESSION_MESSAGE = "You were signed out. Sign in again."
+
+
+def start_session(session: Session, *, user: User, settings: Settings) -> SessionResponse:
+    """Create a session for `user`, and delete their expired ones."""
+    is_expired = UserSession.last_used_at < get_now() - SESSION_IDLE_TIMEOUT
+    session.execute(delete(UserSession).where(UserSession.user_id == user.id, is_expired))
+    token = create_session_token(session, user_id=user.id, settings=settings)
+    return SessionResponse(token=token, user=UserResponse.model_validate(user))
 
 
 def create_session_token(session: Session, *, user_id: UUID, settings: Settings) -> str:
@@ -39,13 +50,40 @@ def authenticate_token(session: Session, *, token: str, settings: Settings) -> U
     if user_session is None or now - user_session.last_used_at > SESSION_IDLE_TIMEOUT:
         raise UnauthorizedError(INVALID_SESSION_MESSAGE)
     if now - user_session.last_used_at > LAST_USED_UPDATE_INTERVAL:
-        user_session.last_used_at = now
+        _update_last_used_at(session, user_session)
     return user_session
 
 
 def revoke_session(session: Session, *, user_session: UserSession) -> None:
-    session.delete(user_session)
-    publish_user_event(session, user_id=user_session.user_id, topic=EventTopic.ACCOUNTS)
+    _revoke_sessions(session, user_session.user_id, UserSession.id == user_session.id)
+
+
+def revoke_other_sessions(session: Session, *, user_session: UserSession) -> None:
+    _revoke_sessions(session, user_session.user_id, UserSession.id != user_session.id)
+
+
+def revoke_all_sessions(session: Session, *, user_id: UUID) -> None:
+    _revoke_sessions(session, user_id)
+
+
+def _revoke_sessions(session: Session, user_id: UUID, *conditions: ColumnElement[bool]) -> None:
+    session.execute(delete(UserSession).where(UserSession.user_id == user_id, *conditions))
+    publish_user_event(session, user_id=user_id, topic=EventTopic.ACCOUNTS)
+
+
+def _update_last_used_at(session: Session, user_session: UserSession) -> None:
+    # SKIP LOCKED: a locked row is being revoked or updated by another request.
+    unlocked_id = (
+        select(UserSession.id)
+        .where(UserSession.id == user_session.id)
+        .with_for_update(skip_locked=True)
+        .scalar_subquery()
+    )
+    # In the request's own transaction, the row lock would block a sign-out for a whole import.
+    with begin_autonomous_transaction(session) as connection:
+        connection.execute(
+            update(UserSession).where(UserSession.id == unlocked_id).values(last_used_at=get_now())
+        )
 
 
 def _load_signing_key(settings: Settings) -> jwt.Key:
