@@ -1,9 +1,10 @@
 from enum import StrEnum, auto
+from typing import Literal
 from uuid import UUID
 
-from pydantic import BaseModel
+from pydantic import BaseModel, Field
 
-from kinvass.schema_base import ResponseModel
+from kinvass.schema_base import RequestModel, ResponseModel
 
 
 class EventTopic(StrEnum):
@@ -28,6 +29,11 @@ class Event(ResponseModel):
     ids: list[UUID]
 
 
+class ClientEvent(Event):
+    # True if the receiving session caused every change that the event covers.
+    is_own: bool
+
+
 class EventEnvelope(BaseModel):
     """An event and its recipients: the payload of a PostgreSQL NOTIFY."""
 
@@ -35,3 +41,26 @@ class EventEnvelope(BaseModel):
     # None addresses every member of the campaign.
     user_ids: list[UUID] | None
     includes_managers: bool
+    # The length of `user_ids` before it was split over several envelopes.
+    addressed_user_count: int = 0
+    # The UserSession whose request published the event.
+    origin_session_id: UUID | None = None
+
+
+class AuthenticationMessage(RequestModel):
+    """The only message that a client sends."""
+
+    token: str = Field(max_length=2000)
+
+
+class ReadyMessage(ResponseModel):
+    """Earlier events may have been missed, so the client refetches its data."""
+
+    type: Literal["ready"] = "ready"
+
+
+class EventsMessage(ResponseModel):
+    """With empty `events`, it is a heartbeat."""
+
+    type: Literal["events"] = "events"
+    events: list[ClientEvent]

@@ -3,7 +3,7 @@ from enum import StrEnum, auto
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index, UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from kinvass.accounts.models import User
 from kinvass.campaigns.models import Campaign
@@ -37,6 +37,8 @@ class Notification(Base):
     idempotency_key: Mapped[str | None]
     read_at: Mapped[datetime | None]
     created_at: Mapped[CreationTime]
+
+    campaign: Mapped[Campaign] = relationship()
 
 
 class MutedNotificationType(Base):
