@@ -1,13 +1,14 @@
 /** For each OpenAPI tag, the other tags whose responses change with it. */
 const DEPENDENT_TAGS = {
     accounts: ["members"],
-    campaigns: ["dashboard"],
-    elections: ["campaigns", "dashboard", "tasks", "voters"],
+    campaigns: ["dashboard", "notifications", "reminders"],
+    elections: ["campaigns", "dashboard", "reminders", "tasks", "voters"],
     imports: ["campaigns", "dashboard", "matches", "tasks", "voters"],
     matches: ["dashboard", "voters"],
     members: ["campaigns", "dashboard", "outreach", "tasks", "voters"],
+    notifications: ["reminders"],
     outreach: ["dashboard", "members", "tasks", "voters"],
-    tasks: ["dashboard"],
+    tasks: ["dashboard", "reminders"],
     voters: ["dashboard", "matches", "members", "tasks"],
 };
 

@@ -1,1 +1,5 @@
-export const NOTIFICATIONS_ROUTES = [];
+import NotificationListScreen from "./NotificationListScreen";
+
+export const NOTIFICATIONS_ROUTES = [
+    { name: "NotificationList", component: NotificationListScreen },
+];

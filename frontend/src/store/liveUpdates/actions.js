@@ -1,7 +1,10 @@
 import { createAction } from "@reduxjs/toolkit";
 
-/** The payload is `{ topic, campaignId, ids }`. Empty `ids` means any number of rows. */
+/**
+ * The payload is `{ topic, campaignId, ids, isOwn }`. Empty `ids` means any number of rows, and
+ * `isOwn` means that this phone's own requests caused the event.
+ */
 export const liveEventReceived = createAction("liveUpdates/eventReceived");
 
-/** The WebSocket was authenticated. Events from before this action were not received. */
+/** The WebSocket is ready. Events from before this action may not have been received. */
 export const liveUpdatesConnected = createAction("liveUpdates/connected");

@@ -1,0 +1,7 @@
+import { definePagedEndpoint } from "./pagedEndpoints";
+
+export const notificationPagesEndpoint = definePagedEndpoint({
+    name: "notificationPages",
+    tag: "notifications",
+    buildRequest: () => ({ url: "/notifications" }),
+});
