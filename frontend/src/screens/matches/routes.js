@@ -1,1 +1,3 @@
-export const MATCHES_ROUTES = [];
+import MatchListScreen from "./MatchListScreen";
+
+export const MATCHES_ROUTES = [{ name: "MatchList", component: MatchListScreen }];

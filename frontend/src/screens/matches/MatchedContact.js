@@ -1,0 +1,38 @@
+import { useWindowDimensions } from "react-native";
+import { IconCircle, InitialsAvatar, ListRow, StatusBadge } from "../../components";
+import { NARROW_WINDOW_WIDTH } from "../../theme";
+import { MATCH_CONFIDENCE_OPTIONS } from "../../utils/matches";
+import { findOption } from "../../utils/options";
+
+/** The contact's half of a match card. `contact` is null if this device stores none for it. */
+const MatchedContact = ({ contact }) => {
+    const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+
+    if (!contact) {
+        return (
+            <ListRow
+                title="From an earlier sync"
+                subtitle="No contact name on this phone"
+                leading={<IconCircle icon="account-outline" tone="neutral" />}
+                isPadded={false}
+            />
+        );
+    }
+
+    const { label, tone } = findOption(MATCH_CONFIDENCE_OPTIONS, contact.confidence);
+    const badge = <StatusBadge label={label} tone={tone} />;
+
+    return (
+        <ListRow
+            title={contact.displayName}
+            subtitle={isNarrow ? null : "In your contacts"}
+            leading={<InitialsAvatar name={contact.displayName} />}
+            trailing={isNarrow ? null : badge}
+            isPadded={false}
+        >
+            {isNarrow ? badge : null}
+        </ListRow>
+    );
+};
+
+export default MatchedContact;
