@@ -1,5 +1,6 @@
-"""Live events about one voter."""
+"""Live events about individual voters."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import select, union
@@ -12,9 +13,15 @@ from kinvass.tasks.models import TaskVoter
 from kinvass.tasks.queries import IS_ASSIGNMENT_UNFINISHED, select_assigned_voters
 from kinvass.voters.models import Voter
 
+MAX_INDIVIDUAL_EVENTS = 20
+
 
 def publish_voter_event(
-    session: Session, *, voter: Voter, user_id: UUID, topic: EventTopic = EventTopic.VOTERS
+    session: Session,
+    *,
+    voter: Voter,
+    user_id: UUID | None = None,
+    topic: EventTopic = EventTopic.VOTERS,
 ) -> None:
     """Address the managers, `user_id`, and each volunteer whose working set holds `voter`."""
     assignees = (
@@ -32,3 +39,11 @@ def publish_voter_event(
         ids=[voter.id],
         volunteer_ids=volunteer_ids,
     )
+
+
+def publish_voter_events(session: Session, *, campaign_id: UUID, voters: Sequence[Voter]) -> None:
+    if len(voters) > MAX_INDIVIDUAL_EVENTS:
+        publish_campaign_event(session, campaign_id=campaign_id, topic=EventTopic.VOTERS)
+        return
+    for voter in voters:
+        publish_voter_event(session, voter=voter)

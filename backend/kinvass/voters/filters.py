@@ -8,9 +8,9 @@ from sqlalchemy import ColumnElement, and_, exists, func
 from kinvass.access import ElectionAccess
 from kinvass.clock import get_day_start
 from kinvass.restrictions.models import DoNotContact
-from kinvass.voters.identity import normalize_text
 from kinvass.voters.models import Voter
 from kinvass.voters.schemas import UNKNOWN_SUPPORT_LEVEL, ClaimStatus, VoterFilter
+from kinvass.voters.search import build_search_condition
 
 IS_CLAIMED = Voter.claimed_by.is_not(None)
 IS_CONTACTED = Voter.contact_count > 0
@@ -31,8 +31,7 @@ def build_voter_condition(access: ElectionAccess, voter_filter: VoterFilter) -> 
 def _generate_conditions(
     access: ElectionAccess, voter_filter: VoterFilter
 ) -> Iterator[ColumnElement[bool]]:
-    for word in normalize_text(voter_filter.search).split():
-        yield Voter.search_text.contains(word, autoescape=True)
+    yield build_search_condition(voter_filter.search, access.campaign.region_code)
     if voter_filter.precinct:
         yield Voter.precinct.in_(voter_filter.precinct)
     if voter_filter.support_level:

@@ -3,13 +3,16 @@ from enum import StrEnum, auto
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, StringConstraints
 
+from kinvass.pagination import Page, PageQuery
 from kinvass.restrictions.models import DoNotContactReason, PhoneRestriction
 from kinvass.schema_base import CalendarDate, RequestModel, ResponseModel
 from kinvass.voters.models import OutreachResult
 
 UNKNOWN_SUPPORT_LEVEL = 0
+
+FieldText = Annotated[str, StringConstraints(strip_whitespace=True, max_length=200)]
 
 
 class ClaimStatus(StrEnum):
@@ -66,3 +69,83 @@ class VoterDetail(VoterSummary):
     phone_restriction: PhoneRestriction | None
     city: str | None
     postal_code: str | None
+
+
+class VoterResponse(VoterDetail):
+    assigned_task_id: UUID | None = Field(
+        description="An unfinished task of the caller's that lists the voter."
+    )
+
+
+class VoterListQuery(VoterFilter, PageQuery):
+    election_id: UUID
+
+
+class VoterPage(Page[VoterSummary]):
+    pass
+
+
+class PrecinctSummary(ResponseModel):
+    name: str
+    voter_count: int
+
+
+class PrecinctListResponse(ResponseModel):
+    items: list[PrecinctSummary]
+    is_truncated: bool
+
+
+class VoterUpdateRequest(RequestModel):
+    """Empty text clears a field."""
+
+    first_name: FieldText = ""
+    last_name: FieldText = Field(min_length=1)
+    phone: FieldText = ""
+    address_line: FieldText = ""
+    city: FieldText = ""
+    postal_code: FieldText = ""
+    precinct: FieldText = ""
+
+
+class VoterCreationRequest(VoterUpdateRequest):
+    election_id: UUID
+    external_id: FieldText = ""
+
+
+class VoterFlagsRequest(RequestModel):
+    """An omitted flag keeps its value."""
+
+    is_priority: bool | None = None
+    has_voted: bool | None = None
+
+
+class BulkAction(StrEnum):
+    MARK_PRIORITY = auto()
+    CLEAR_PRIORITY = auto()
+    MARK_VOTED = auto()
+    CLEAR_VOTED = auto()
+    RELEASE_CLAIMS = auto()
+    DELETE = auto()
+
+
+class BulkPreviewQuery(VoterFilter):
+    election_id: UUID
+    action: BulkAction
+
+
+class BulkPreviewResponse(ResponseModel):
+    matched_count: int
+    affected_count: int
+
+
+class BulkActionRequest(RequestModel):
+    election_id: UUID
+    action: BulkAction
+    voter_filter: VoterFilter
+    confirmed_count: int | None = Field(
+        default=None, ge=0, description="The action is refused if it would change more voters."
+    )
+
+
+class BulkActionResponse(ResponseModel):
+    affected_count: int

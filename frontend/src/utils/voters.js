@@ -1,3 +1,9 @@
+import {
+    getCountryCallingCode,
+    isSupportedCountry,
+    parsePhoneNumberFromString,
+} from "libphonenumber-js";
+
 export const SUPPORT_LEVEL_OPTIONS = [
     { value: 1, label: "Strong oppose", headline: "1", tone: "opposition" },
     { value: 2, label: "Lean oppose", headline: "2", tone: "opposition" },
@@ -8,6 +14,55 @@ export const SUPPORT_LEVEL_OPTIONS = [
 
 export const SUPPORTER_LEVELS = [4, 5];
 
-export const formatVoterName = ({ firstName, lastName }) => `${firstName} ${lastName}`.trim();
+const WORD = /[^\s\-'’.,/()#]+/g;
+// Name suffixes, compass points and "PO Box" stay in capitals, as do units such as "4B".
+const UPPERCASE_NAME_WORD = /^(II|III|IV)$/;
+const UPPERCASE_ADDRESS_WORD = /^([NS][EW]|PO|US)$|\d/;
+const ORDINAL = /^\d+(ST|ND|RD|TH)$/;
 
-export const formatAddress = ({ addressLine }) => addressLine ?? "";
+const capitalizeWord = (word) =>
+    /^MC../.test(word)
+        ? `Mc${capitalizeWord(word.slice(2))}`
+        : word[0] + word.slice(1).toLowerCase();
+
+/** Converts all-capital `text` to normal case. Other text keeps the case that it was given. */
+const convertToNormalCase = (text, uppercaseWordPattern) => {
+    if (text !== text.toUpperCase()) {
+        return text;
+    }
+    return text.replace(WORD, (word) => {
+        if (ORDINAL.test(word)) {
+            return word.toLowerCase();
+        }
+        return uppercaseWordPattern.test(word) ? word : capitalizeWord(word);
+    });
+};
+
+/** "MARY-ANN" gives "Mary-Ann". */
+export const formatNamePart = (name) => convertToNormalCase(name ?? "", UPPERCASE_NAME_WORD);
+
+export const formatVoterName = ({ firstName, lastName }) =>
+    `${formatNamePart(firstName)} ${formatNamePart(lastName)}`.trim();
+
+export const formatAddress = ({ addressLine }) =>
+    convertToNormalCase(addressLine ?? "", UPPERCASE_ADDRESS_WORD);
+
+/** "Durham 27701" */
+export const formatLocality = ({ city, postalCode }) =>
+    `${formatNamePart(city)} ${postalCode ?? ""}`.trim();
+
+/** Uses the national format for a number that is dialed without a country code in `regionCode`. */
+export const formatPhone = (phoneE164, regionCode) => {
+    const phoneNumber = parsePhoneNumberFromString(phoneE164 ?? "");
+    if (!phoneNumber) {
+        return phoneE164 ?? "";
+    }
+    const isDomestic =
+        isSupportedCountry(regionCode) &&
+        getCountryCallingCode(regionCode) === phoneNumber.countryCallingCode;
+    return isDomestic ? phoneNumber.formatNational() : phoneNumber.formatInternational();
+};
+
+/** Whether the user has claimed `voter`, or has the voter in an unfinished task. */
+export const canLogOutreach = (voter, userId) =>
+    voter.claimedBy === userId || Boolean(voter.assignedTaskId);
