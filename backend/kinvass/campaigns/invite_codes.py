@@ -17,5 +17,11 @@ def generate_invite_code(session: Session) -> str:
             return code
 
 
-def normalize_invite_code(text: str) -> str:
-    return "".join(text.split()).upper()
+def parse_invite_code(text: str) -> str:
+    """Return `text` in upper case without whitespace, or raise ValueError with text for users."""
+    code = "".join(text.split()).upper()
+    if len(code) != INVITE_CODE_LENGTH:
+        raise ValueError(f"An invite code has {INVITE_CODE_LENGTH} characters.")
+    if not set(code) <= set(INVITE_CODE_ALPHABET):
+        raise ValueError("An invite code has only letters and digits, and never 0, O, 1 or I.")
+    return code

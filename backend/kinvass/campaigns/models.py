@@ -1,7 +1,7 @@
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from kinvass.accounts.models import User
@@ -20,10 +20,15 @@ class MembershipStatus(StrEnum):
 
 class Campaign(Base):
     __tablename__ = "campaigns"
+    # PostgreSQL treats a column with a full unique index as a key, and an update of a key blocks
+    # every foreign key check on the row. With a partial index, a new code cannot cause a deadlock.
+    __table_args__ = (
+        Index(None, "invite_code", unique=True, postgresql_where=text("invite_code IS NOT NULL")),
+    )
 
     id: Mapped[PrimaryKey]
     name: Mapped[str]
-    invite_code: Mapped[str] = mapped_column(unique=True)
+    invite_code: Mapped[str]
     is_joining_open: Mapped[bool] = mapped_column(default=True)
     region_code: Mapped[str]
     time_zone: Mapped[str]

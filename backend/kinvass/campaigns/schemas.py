@@ -5,11 +5,13 @@ from zoneinfo import available_timezones
 from phonenumbers import SUPPORTED_REGIONS
 from pydantic import AfterValidator, Field
 
+from kinvass.campaigns.invite_codes import parse_invite_code
 from kinvass.campaigns.models import Role
 from kinvass.elections.schemas import ElectionResponse
 from kinvass.schema_base import Name, RequestModel, ResponseModel
 
-TIME_ZONES = available_timezones()
+# Includes aliases such as Asia/Calcutta. Intl.DateTimeFormat rejects the two excluded names.
+TIME_ZONES = available_timezones() - {"Factory", "localtime"}
 
 
 def _validate_region_code(region_code: str) -> str:
@@ -31,7 +33,17 @@ class CampaignRequest(RequestModel):
 
 
 class JoinRequest(RequestModel):
-    invite_code: str = Field(min_length=1, max_length=20)
+    invite_code: Annotated[
+        str, Field(min_length=1, max_length=20), AfterValidator(parse_invite_code)
+    ]
+
+
+class JoiningRequest(RequestModel):
+    is_joining_open: bool
+
+
+class CampaignDeletionQuery(RequestModel):
+    name: Name = Field(description="The campaign's name, as a confirmation.")
 
 
 class CampaignResponse(ResponseModel):

@@ -1,11 +1,11 @@
 from uuid import UUID
 
-from sqlalchemy import select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
-from kinvass.access import CampaignAccess, get_campaign_access
-from kinvass.campaigns.invite_codes import generate_invite_code, normalize_invite_code
+from kinvass.access import CampaignAccess
+from kinvass.campaigns.invite_codes import generate_invite_code
+from kinvass.campaigns.locks import lock_manager_access, lock_user_against_deletion
 from kinvass.campaigns.models import Campaign, Membership, MembershipStatus, Role
 from kinvass.campaigns.schemas import (
     CampaignListResponse,
@@ -15,7 +15,7 @@ from kinvass.campaigns.schemas import (
 )
 from kinvass.elections.schemas import ElectionResponse
 from kinvass.elections.service import list_elections
-from kinvass.errors import NotFoundError
+from kinvass.errors import InvalidInputError
 from kinvass.events.publisher import publish_campaign_event, publish_user_event
 from kinvass.events.schemas import EventTopic
 
@@ -37,7 +37,8 @@ def list_campaigns(session: Session, *, user_id: UUID) -> CampaignListResponse:
     return response
 
 
-def create_campaign(session: Session, *, user_id: UUID, body: CampaignRequest) -> CampaignResponse:
+def create_campaign(session: Session, *, user_id: UUID, body: CampaignRequest) -> CampaignAccess:
+    lock_user_against_deletion(session, user_id=user_id)
     campaign = Campaign(
         **body.model_dump(), invite_code=generate_invite_code(session), created_by=user_id
     )
@@ -46,26 +47,34 @@ def create_campaign(session: Session, *, user_id: UUID, body: CampaignRequest) -
     membership = Membership(campaign_id=campaign.id, user_id=user_id, role=Role.MANAGER)
     session.add(membership)
     publish_user_event(session, user_id=user_id, topic=EventTopic.CAMPAIGNS)
-    return build_campaign_response(session, CampaignAccess(campaign, membership))
+    return CampaignAccess(campaign, membership)
 
 
-def join_campaign(session: Session, *, user_id: UUID, invite_code: str) -> CampaignResponse:
-    campaign = session.scalar(
-        select(Campaign).where(Campaign.invite_code == normalize_invite_code(invite_code))
-    )
-    if campaign is None:
-        raise NotFoundError("No campaign has that code.", field_name="inviteCode")
-    session.execute(
-        insert(Membership)
-        .values(campaign_id=campaign.id, user_id=user_id, role=Role.VOLUNTEER)
-        .on_conflict_do_nothing()
-    )
-    access = get_campaign_access(session, user_id=user_id, campaign_id=campaign.id)
-    publish_user_event(session, user_id=user_id, topic=EventTopic.CAMPAIGNS)
-    publish_campaign_event(
-        session, campaign_id=campaign.id, topic=EventTopic.MEMBERS, volunteer_ids=[]
-    )
-    return build_campaign_response(session, access)
+def update_campaign(
+    session: Session, *, user_id: UUID, campaign_id: UUID, body: CampaignRequest
+) -> CampaignAccess:
+    access = lock_manager_access(session, user_id=user_id, campaign_id=campaign_id)
+    access.campaign.name = body.name
+    access.campaign.region_code = body.region_code
+    access.campaign.time_zone = body.time_zone
+    publish_campaign_event(session, campaign_id=campaign_id, topic=EventTopic.CAMPAIGNS)
+    return access
+
+
+def delete_campaign(session: Session, *, user_id: UUID, campaign_id: UUID, name: str) -> None:
+    access = lock_manager_access(session, user_id=user_id, campaign_id=campaign_id)
+    if name != access.campaign.name:
+        raise InvalidInputError("That isn't the campaign's name.", field_name="name")
+
+    # Deleting the memberships first waits for the members' running writes and refuses later ones.
+    member_ids = session.scalars(
+        delete(Membership)
+        .where(Membership.campaign_id == campaign_id)
+        .returning(Membership.user_id)
+    ).all()
+    session.execute(delete(Campaign).where(Campaign.id == campaign_id))
+    for member_id in member_ids:
+        publish_user_event(session, user_id=member_id, topic=EventTopic.CAMPAIGNS)
 
 
 def build_campaign_response(session: Session, access: CampaignAccess) -> CampaignResponse:

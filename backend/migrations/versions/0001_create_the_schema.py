@@ -33,7 +33,13 @@ def upgrade() -> None:
             ["created_by"], ["users.id"], name=op.f("fk_campaigns_created_by"), ondelete="SET NULL"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_campaigns")),
-        sa.UniqueConstraint("invite_code", name=op.f("uq_campaigns_invite_code")),
+    )
+    op.create_index(
+        op.f("ix_campaigns_invite_code"),
+        "campaigns",
+        ["invite_code"],
+        unique=True,
+        postgresql_where=sa.text("invite_code IS NOT NULL"),
     )
     op.create_table(
         "muted_notification_types",
@@ -667,5 +673,10 @@ def downgrade() -> None:
     op.drop_table("user_sessions")
     op.drop_table("password_resets")
     op.drop_table("muted_notification_types")
+    op.drop_index(
+        op.f("ix_campaigns_invite_code"),
+        table_name="campaigns",
+        postgresql_where=sa.text("invite_code IS NOT NULL"),
+    )
     op.drop_table("campaigns")
     op.drop_table("users")

@@ -1,13 +1,11 @@
 import { getStateFromPath } from "@react-navigation/native";
+import { LINK_PREFIX } from "../utils/invites";
 
-const LINK_PREFIX = "kinvass://";
 const LINK_CONFIG = {
     screens: {
         JoinCampaign: "join/:inviteCode",
     },
 };
-
-export const createInviteLink = (inviteCode) => `${LINK_PREFIX}join/${inviteCode}`;
 
 /** @returns {{ name: string, params: object } | undefined} The screen that `url` opens. */
 export const parseDeepLink = (url) => {

@@ -1,21 +1,9 @@
 import { useState } from "react";
 import { useDispatch } from "react-redux";
-import { OptionSheet, ScreenHeader } from "../../components";
+import { ScreenHeader } from "../../components";
 import { useCampaign } from "../../hooks/useCampaign";
 import { electionSelected } from "../../store/campaigns/slice";
-import { formatLongDate } from "../../utils/dates";
-import { ELECTION_STATUS_OPTIONS } from "../../utils/elections";
-import { findOption } from "../../utils/options";
-import { joinDetails } from "../../utils/text";
-
-const createElectionOption = ({ id, name, status, electionDate }) => ({
-    value: id,
-    label: name,
-    description: joinDetails([
-        findOption(ELECTION_STATUS_OPTIONS, status).label,
-        formatLongDate(electionDate),
-    ]),
-});
+import ElectionSheet from "./ElectionSheet";
 
 /** A ScreenHeader whose subtitle, by default the election's name, switches the election. */
 const ElectionHeader = ({ subtitle, ...headerProps }) => {
@@ -31,11 +19,11 @@ const ElectionHeader = ({ subtitle, ...headerProps }) => {
                 onPressSubtitle={canSwitch ? () => setIsSheetVisible(true) : undefined}
                 {...headerProps}
             />
-            <OptionSheet
+            <ElectionSheet
                 isVisible={isSheetVisible}
                 title="Switch election"
-                options={campaign.elections.map(createElectionOption)}
-                selectedValues={[election?.id]}
+                elections={campaign.elections}
+                selectedId={election?.id}
                 onSelect={(electionId) => dispatch(electionSelected(electionId))}
                 onDismiss={() => setIsSheetVisible(false)}
             />

@@ -1,1 +1,8 @@
-export const ELECTIONS_ROUTES = [];
+import { FORM_SCREEN_OPTIONS } from "../../navigation/screenOptions";
+import ElectionFormScreen from "./ElectionFormScreen";
+import ElectionListScreen from "./ElectionListScreen";
+
+export const ELECTIONS_ROUTES = [
+    { name: "ElectionList", component: ElectionListScreen },
+    { name: "ElectionForm", component: ElectionFormScreen, options: FORM_SCREEN_OPTIONS },
+];

@@ -1,1 +1,3 @@
-export const VOLUNTEERS_ROUTES = [];
+import VolunteerListScreen from "./VolunteerListScreen";
+
+export const VOLUNTEERS_ROUTES = [{ name: "MemberList", component: VolunteerListScreen }];

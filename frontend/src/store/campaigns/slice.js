@@ -1,16 +1,42 @@
-import { createSlice, isAnyOf } from "@reduxjs/toolkit";
+import { createSelector, createSlice, isAnyOf } from "@reduxjs/toolkit";
 import { api } from "../../api";
 import { getToday } from "../../utils/dates";
 import { findDefaultElection } from "../../utils/elections";
+import { sessionStarted } from "../session/slice";
+import { campaignAccessEnded } from "./actions";
 
-const { createCampaign, joinCampaign, listCampaigns } = api.endpoints;
+const matchFulfilled = (...endpointNames) =>
+    isAnyOf(...endpointNames.map((name) => api.endpoints[name].matchFulfilled));
 
-const findCurrentCampaign = (state) => state.items?.find(({ id }) => id === state.campaignId);
+const isCampaignEntered = matchFulfilled("createCampaign", "joinCampaign");
+const isCampaignUpdated = matchFulfilled("updateCampaign", "regenerateInviteCode", "setJoining");
+const isCampaignExited = matchFulfilled("leaveCampaign", "deleteCampaign");
+const isElectionSaved = matchFulfilled("createElection", "updateElection");
+
+const findById = (rows, id) => rows?.find((row) => row.id === id);
+
+const upsertById = (rows, newRow) =>
+    findById(rows, newRow.id)
+        ? rows.map((row) => (row.id === newRow.id ? newRow : row))
+        : [...rows, newRow];
+
+const findCurrentCampaign = (state) => findById(state.items, state.campaignId);
+
+const findSelectedElection = (state) =>
+    findById(findCurrentCampaign(state)?.elections, state.electionId);
 
 export const campaignsSlice = createSlice({
     name: "campaigns",
-    // `items` is null until the first response.
-    initialState: { items: null, removedCampaigns: [], campaignId: null, electionId: null },
+    initialState: {
+        // Null until the first response.
+        items: null,
+        removedCampaigns: [],
+        dismissedRemovalIds: [],
+        campaignId: null,
+        electionId: null,
+        // Whether a mutation finished after the running listCampaigns request started.
+        isListRequestStale: false,
+    },
     reducers: {
         campaignSelected: (state, { payload: campaignId }) => {
             state.campaignId = campaignId;
@@ -18,25 +44,64 @@ export const campaignsSlice = createSlice({
         electionSelected: (state, { payload: electionId }) => {
             state.electionId = electionId;
         },
+        removalNoticeDismissed: (state, { payload: campaignId }) => {
+            state.dismissedRemovalIds.push(campaignId);
+        },
     },
     extraReducers: (builder) => {
         builder
-            .addMatcher(listCampaigns.matchFulfilled, (state, { payload }) => {
-                state.items = payload.items;
-                state.removedCampaigns = payload.removedCampaigns;
+            // After a launch, a closed election gives way to the default one.
+            .addCase(sessionStarted, (state) => {
+                if (findSelectedElection(state)?.status === "closed") {
+                    state.electionId = null;
+                }
             })
-            .addMatcher(
-                isAnyOf(createCampaign.matchFulfilled, joinCampaign.matchFulfilled),
-                (state, { payload: campaign }) => {
-                    const otherCampaigns = state.items?.filter(({ id }) => id !== campaign.id);
-                    state.items = [...(otherCampaigns ?? []), campaign];
-                    state.campaignId = campaign.id;
-                },
-            );
+            // Without this, restoring the member would switch campaigns under them.
+            .addCase(campaignAccessEnded, (state, { payload: campaign }) => {
+                if (state.campaignId === campaign.id) {
+                    state.campaignId = null;
+                }
+            })
+            .addMatcher(api.endpoints.listCampaigns.matchPending, (state) => {
+                state.isListRequestStale = false;
+            })
+            .addMatcher(matchFulfilled("listCampaigns"), (state, { payload }) => {
+                // A stale response would undo the mutation, whose invalidation fetches a new one.
+                if (!state.isListRequestStale) {
+                    state.items = payload.items;
+                    state.removedCampaigns = payload.removedCampaigns;
+                    state.dismissedRemovalIds = state.dismissedRemovalIds.filter((id) =>
+                        findById(payload.removedCampaigns, id),
+                    );
+                }
+            })
+            .addMatcher(isCampaignEntered, (state, { payload: campaign }) => {
+                state.items = upsertById(state.items ?? [], campaign);
+                state.campaignId = campaign.id;
+                state.isListRequestStale = true;
+            })
+            .addMatcher(isCampaignExited, (state, { meta }) => {
+                const { campaignId } = meta.arg.originalArgs;
+                state.items = state.items.filter(({ id }) => id !== campaignId);
+                state.isListRequestStale = true;
+            })
+            .addMatcher(isCampaignUpdated, (state, { payload: campaign }) => {
+                state.items = upsertById(state.items, campaign);
+            })
+            .addMatcher(isElectionSaved, (state, { payload: election }) => {
+                const campaign = findById(state.items, election.campaignId);
+                if (campaign) {
+                    campaign.elections = upsertById(campaign.elections, election);
+                }
+            });
     },
     selectors: {
         selectCampaigns: (state) => state.items,
         selectRemovedCampaigns: (state) => state.removedCampaigns,
+        selectRemovalNotices: createSelector(
+            [(state) => state.removedCampaigns, (state) => state.dismissedRemovalIds],
+            (campaigns, dismissedIds) => campaigns.filter(({ id }) => !dismissedIds.includes(id)),
+        ),
         selectCurrentCampaign: findCurrentCampaign,
         selectCurrentElection: (state) => {
             const campaign = findCurrentCampaign(state);
@@ -44,17 +109,19 @@ export const campaignsSlice = createSlice({
                 return undefined;
             }
             return (
-                campaign.elections.find(({ id }) => id === state.electionId) ??
+                findSelectedElection(state) ??
                 findDefaultElection(campaign.elections, getToday(campaign.timeZone))
             );
         },
     },
 });
 
-export const { campaignSelected, electionSelected } = campaignsSlice.actions;
+export const { campaignSelected, electionSelected, removalNoticeDismissed } =
+    campaignsSlice.actions;
 export const {
     selectCampaigns,
     selectRemovedCampaigns,
+    selectRemovalNotices,
     selectCurrentCampaign,
     selectCurrentElection,
 } = campaignsSlice.selectors;
