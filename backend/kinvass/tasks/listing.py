@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, and_, or_, select
 from sqlalchemy.orm import Session, selectinload
 
-from kinvass.access import ElectionAccess, get_campaign_access, get_election_access
+from kinvass.access import ElectionAccess, get_campaign_access, get_election_access, require_manager
 from kinvass.elections.models import Election, ElectionStatus
 from kinvass.outreach.models import Outreach
 from kinvass.pagination import fetch_page
@@ -23,6 +23,7 @@ from kinvass.tasks.schemas import (
     TaskPage,
     TaskResponse,
     TaskStatusFilter,
+    TaskVoterIdsResponse,
     TaskVoterListQuery,
     TaskVoterPage,
     TaskVoterResponse,
@@ -117,6 +118,13 @@ def list_task_voters(
         for row in page.items
     ]
     return TaskVoterPage(items=items, next_cursor=page.next_cursor, total_count=page.total_count)
+
+
+def list_task_voter_ids(session: Session, *, user_id: UUID, task_id: UUID) -> TaskVoterIdsResponse:
+    access, _ = get_visible_task(session, user_id=user_id, task_id=task_id)
+    require_manager(access)
+    voter_ids = session.scalars(select(TaskVoter.voter_id).where(TaskVoter.task_id == task_id))
+    return TaskVoterIdsResponse(voter_ids=list(voter_ids))
 
 
 def _build_status_condition(

@@ -15,6 +15,7 @@ from kinvass.tasks.schemas import (
     TaskPage,
     TaskResponse,
     TaskUpdateRequest,
+    TaskVoterIdsResponse,
     TaskVoterListQuery,
     TaskVoterPage,
     TaskVoterPreviewRequest,
@@ -75,6 +76,13 @@ def list_task_voters(
     query: Annotated[TaskVoterListQuery, Query()],
 ) -> TaskVoterPage:
     return listing.list_task_voters(session, user_id=user_id, task_id=task_id, query=query)
+
+
+@router.get("/tasks/{task_id}/voter-ids")
+def list_task_voter_ids(
+    session: SessionDependency, user_id: CurrentUserId, task_id: UUID
+) -> TaskVoterIdsResponse:
+    return listing.list_task_voter_ids(session, user_id=user_id, task_id=task_id)
 
 
 @router.post("/tasks/{task_id}/start")

@@ -136,6 +136,10 @@ class TaskVoterPage(Page[TaskVoterResponse]):
     pass
 
 
+class TaskVoterIdsResponse(ResponseModel):
+    voter_ids: list[UUID]
+
+
 class TaskVoterPreviewResponse(ResponseModel):
     voter_count: int = Field(description="The voters that the task would have.")
     reserved_count: int = Field(description="Excluded unless includesReservedVoters is set.")

@@ -1,0 +1,13 @@
+import { api } from "../api";
+import { useCampaign } from "./useCampaign";
+import { useSavedQuery } from "./useSavedQuery";
+
+/**
+ * Reads the tasks of the user's unfinished assignments, nearest due date first, and saves them on
+ * the device. `useLocalProgress` adds the queued entries to one of them.
+ */
+export const useMyTasks = () => {
+    const { campaign } = useCampaign();
+    const query = useSavedQuery(api.endpoints.listMyTasks, { campaignId: campaign.id });
+    return { ...query, data: query.data?.items };
+};
