@@ -3,7 +3,7 @@ from enum import StrEnum, auto
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index, SmallInteger, UniqueConstraint, func, select
-from sqlalchemy.orm import Mapped, column_property, mapped_column
+from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
 from kinvass.accounts.models import User
 from kinvass.model_base import Base, CreationTime, PrimaryKey
@@ -51,6 +51,7 @@ class Outreach(Base):
     created_at: Mapped[CreationTime]
     voided_at: Mapped[datetime | None]
 
+    voter: Mapped[Voter] = relationship()
     user_name: Mapped[str] = column_property(
         func.coalesce(
             select(User.display_name)

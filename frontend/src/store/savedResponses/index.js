@@ -1,3 +1,11 @@
-import { savedResponsesSlice } from "./slice";
+import { registerRecordPersistence } from "../recordPersistence";
+import { responsesLoaded, savedResponsesSlice, selectResponsesByKey } from "./slice";
 
-export const savedResponsesFeature = { persistedSlices: [savedResponsesSlice] };
+const registerListeners = (startListening) =>
+    registerRecordPersistence(startListening, {
+        name: savedResponsesSlice.name,
+        selectRecords: selectResponsesByKey,
+        recordsLoaded: responsesLoaded,
+    });
+
+export const savedResponsesFeature = { slices: [savedResponsesSlice], registerListeners };

@@ -1,30 +1,62 @@
-import { createSlice } from "@reduxjs/toolkit";
+import { createSlice, original } from "@reduxjs/toolkit";
+import {
+    countJsonBytes,
+    SAVED_RESPONSES_BUDGET_BYTES,
+    takeWithinBudget,
+} from "../../utils/storageBudget";
 import { campaignAccessEnded } from "../campaigns/actions";
 
-const MAX_RESPONSE_COUNT = 40;
+const indexByKey = (responses) =>
+    Object.fromEntries(responses.map((response) => [response.key, response]));
 
-/** The latest responses of the queries that must work offline, least recently saved first. */
+/** The latest responses of the queries that must work offline. */
 export const savedResponsesSlice = createSlice({
     name: "savedResponses",
-    initialState: [],
+    initialState: { responsesByKey: {}, isLoaded: false },
     reducers: {
-        responseSaved: (state, { payload: { key, campaignId, data } }) =>
-            [...state.filter((response) => response.key !== key), { key, campaignId, data }].slice(
-                -MAX_RESPONSE_COUNT,
-            ),
+        responsesLoaded: (state, { payload: responsesByKey }) => {
+            state.responsesByKey = { ...responsesByKey, ...original(state).responsesByKey };
+            state.isLoaded = true;
+        },
+        /** Evicts the oldest responses to stay within the budget. A larger one is not saved. */
+        responseSaved: {
+            prepare: ({ key, campaignId, data }) => {
+                const response = { key, campaignId, data, savedAt: Date.now() };
+                return { payload: { ...response, byteCount: countJsonBytes(response) } };
+            },
+            reducer: (state, { payload: response }) => {
+                const otherResponses = Object.values(original(state).responsesByKey)
+                    .filter(({ key }) => key !== response.key)
+                    .sort((first, second) => second.savedAt - first.savedAt);
+                const responses = takeWithinBudget(
+                    [response, ...otherResponses].filter(
+                        ({ byteCount }) => byteCount <= SAVED_RESPONSES_BUDGET_BYTES,
+                    ),
+                    SAVED_RESPONSES_BUDGET_BYTES,
+                    ({ byteCount }) => byteCount,
+                );
+                state.responsesByKey = indexByKey(responses);
+            },
+        },
     },
     extraReducers: (builder) => {
-        builder.addCase(campaignAccessEnded, (state, { payload: campaign }) =>
-            state.filter((response) => response.campaignId !== campaign.id),
-        );
+        builder.addCase(campaignAccessEnded, (state, { payload: campaign }) => {
+            const responses = Object.values(original(state).responsesByKey);
+            state.responsesByKey = indexByKey(
+                responses.filter(({ campaignId }) => campaignId !== campaign.id),
+            );
+        });
     },
     selectors: {
-        selectSavedResponse: (state, key) => state.find((response) => response.key === key)?.data,
+        selectAreResponsesLoaded: (state) => state.isLoaded,
+        selectResponsesByKey: (state) => state.responsesByKey,
+        selectSavedResponse: (state, key) => state.responsesByKey[key]?.data,
     },
 });
 
 export const getResponseKey = (endpoint, queryArg) =>
     `${endpoint.name}:${JSON.stringify(queryArg)}`;
 
-export const { responseSaved } = savedResponsesSlice.actions;
-export const { selectSavedResponse } = savedResponsesSlice.selectors;
+export const { responsesLoaded, responseSaved } = savedResponsesSlice.actions;
+export const { selectAreResponsesLoaded, selectResponsesByKey, selectSavedResponse } =
+    savedResponsesSlice.selectors;

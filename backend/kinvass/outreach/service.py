@@ -1,0 +1,136 @@
+"""Creating and voiding entries."""
+
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Session
+
+from kinvass.access import lock_election_access, require_manager, require_unclosed_election
+from kinvass.clock import get_now
+from kinvass.elections.models import ElectionStatus
+from kinvass.errors import NotFoundError
+from kinvass.events.schemas import EventTopic
+from kinvass.outreach.models import Outreach
+from kinvass.outreach.permissions import require_outreach_permission
+from kinvass.outreach.schemas import OutreachRequest
+from kinvass.restrictions.service import (
+    remove_entry_restrictions,
+    report_wrong_number,
+    set_do_not_contact,
+)
+from kinvass.tasks.assignments import start_assignment_for_outreach
+from kinvass.tasks.models import Task
+from kinvass.voters.events import publish_voter_event
+from kinvass.voters.models import OutreachResult, Voter
+
+
+def create_outreach(session: Session, *, user_id: UUID, body: OutreachRequest) -> Outreach:
+    """Store the entry, or return the stored one if `body.client_id` is a replay."""
+    now = get_now()
+    voter = session.get(Voter, body.voter_id)
+    if voter is None:
+        raise NotFoundError
+    # The membership lock makes a concurrent replay wait, and then find the stored entry.
+    access = lock_election_access(session, user_id=user_id, election_id=voter.election_id)
+    entry_statement = select(Outreach).filter_by(user_id=user_id, client_id=body.client_id)
+    if stored_entry := session.scalar(entry_statement):
+        return stored_entry
+
+    occurred_at = _correct_occurred_at(body, now)
+    require_outreach_permission(
+        session, access=access, voter=voter, occurred_at=occurred_at, now=now
+    )
+    if body.task_id:
+        _require_election_task(session, task_id=body.task_id, election_id=voter.election_id)
+        if access.election.status != ElectionStatus.CLOSED:
+            start_assignment_for_outreach(session, task_id=body.task_id, user_id=user_id)
+
+    voter = _lock_voter(session, voter.id)
+    values = body.model_dump(exclude={"sent_at"}) | {
+        "campaign_id": voter.campaign_id,
+        "election_id": voter.election_id,
+        "user_id": user_id,
+        "note": (body.note or "").strip(),
+        "occurred_at": occurred_at,
+    }
+    # The membership lock does not cover a concurrent use of `client_id` in another campaign.
+    session.execute(insert(Outreach).on_conflict_do_nothing(), values)
+    entry = session.scalars(entry_statement).one()
+    if entry.voter_id == voter.id:
+        _apply_entry(session, entry=entry, voter=voter, user_id=user_id)
+    return entry
+
+
+def void_outreach(session: Session, *, user_id: UUID, outreach_id: UUID) -> Outreach:
+    entry = session.get(Outreach, outreach_id)
+    if entry is None:
+        raise NotFoundError
+    access = lock_election_access(session, user_id=user_id, election_id=entry.election_id)
+    if entry.user_id != user_id:
+        require_manager(access)
+    require_unclosed_election(access.election)
+
+    voter = _lock_voter(session, entry.voter_id)
+    entry.voided_at = entry.voided_at or get_now()
+    remove_entry_restrictions(session, outreach_id=entry.id)
+    _recompute_voter(session, voter)
+    publish_voter_event(
+        session, voter=voter, user_id=entry.user_id or user_id, topic=EventTopic.OUTREACH
+    )
+    return entry
+
+
+def _correct_occurred_at(body: OutreachRequest, now: datetime) -> datetime:
+    """Convert `occurred_at` from the device's clock to the server's, capped at `now`."""
+    if body.occurred_at is None:
+        return now
+    entry_age = (body.sent_at or now) - body.occurred_at
+    return now - max(entry_age, timedelta(0))
+
+
+def _require_election_task(session: Session, *, task_id: UUID, election_id: UUID) -> None:
+    if session.scalar(select(Task.election_id).where(Task.id == task_id)) != election_id:
+        raise NotFoundError
+
+
+def _lock_voter(session: Session, voter_id: UUID) -> Voter:
+    voter = session.get(
+        Voter, voter_id, populate_existing=True, with_for_update={"of": Voter, "key_share": True}
+    )
+    if voter is None:
+        raise NotFoundError
+    return voter
+
+
+def _apply_entry(session: Session, *, entry: Outreach, voter: Voter, user_id: UUID) -> None:
+    if entry.do_not_contact_reason:
+        set_do_not_contact(
+            session, voter=voter, reason=entry.do_not_contact_reason, outreach_id=entry.id
+        )
+    if entry.result == OutreachResult.WRONG_NUMBER:
+        report_wrong_number(session, voter=voter, outreach_id=entry.id)
+    # Publish first, so that the recipients include the owner of a follow-up that `entry` clears.
+    publish_voter_event(session, voter=voter, user_id=user_id, topic=EventTopic.OUTREACH)
+    _recompute_voter(session, voter)
+
+
+def _recompute_voter(session: Session, voter: Voter) -> None:
+    """Derive the locked voter's figures from its entries, so that arrival order has no effect."""
+    entries = session.scalars(
+        select(Outreach)
+        .filter_by(voter_id=voter.id, voided_at=None)
+        .order_by(Outreach.occurred_at.desc(), Outreach.created_at.desc())
+    ).all()
+    latest_entry = entries[0] if entries else None
+    support_levels = (entry.support_level for entry in entries if entry.support_level)
+
+    voter.contact_count = len(entries)
+    voter.outreach_support_level = next(support_levels, None)
+    voter.last_contact_at = latest_entry.occurred_at if latest_entry else None
+    voter.last_result = latest_entry.result if latest_entry else None
+    voter.follow_up_date = latest_entry.follow_up_date if latest_entry else None
+    voter.follow_up_user_id = (
+        latest_entry.user_id if latest_entry and latest_entry.follow_up_date else None
+    )

@@ -1,0 +1,19 @@
+// 5,000 voters give chunks of about 80 voters, or 50 KB.
+const CHUNK_COUNT = 64;
+
+/** Returns the key of the chunk that holds a voter. The last digits of a UUID are random. */
+export const getChunkKey = (voterId) => String(parseInt(voterId.slice(-2), 16) % CHUNK_COUNT);
+
+/** @returns {Record<string, object[]>} */
+export const groupIntoChunks = (voters) => {
+    const chunks = {};
+    for (const voter of voters) {
+        const chunkKey = getChunkKey(voter.id);
+        chunks[chunkKey] ??= [];
+        chunks[chunkKey].push(voter);
+    }
+    return chunks;
+};
+
+export const findVoter = (chunks, voterId) =>
+    chunks[getChunkKey(voterId)]?.find((voter) => voter.id === voterId);
