@@ -1,3 +1,7 @@
+import { findOption } from "./options";
+import { formatQuantity, joinDetails } from "./text";
+import { SUPPORT_LEVEL_OPTIONS } from "./voters";
+
 export const OUTREACH_METHOD_OPTIONS = [
     { value: "call", label: "Call", icon: "phone" },
     { value: "text", label: "Text", icon: "message-text-outline" },
@@ -12,6 +16,28 @@ export const OUTREACH_RESULT_OPTIONS = [
     { value: "refused", label: "Refused", tone: "opposition" },
     { value: "wrong_number", label: "Wrong number", tone: "warning" },
 ];
+
+export const SYNC_STATE_OPTIONS = [
+    { value: "pending", label: "Pending", tone: "warning" },
+    { value: "synced", label: "Synced", tone: "success" },
+    { value: "failed", label: "Failed", tone: "error" },
+];
+
+/** Identifies an entry before and after it is synced. A `clientId` is unique per user. */
+export const getEntryKey = ({ userId, clientId }) => `${userId}/${clientId}`;
+
+export const formatEntryCount = (count) => formatQuantity(count, "entry", "entries");
+
+/** "Reached · Lean support" */
+export const describeEntryResult = ({ result, supportLevel }) =>
+    joinDetails([
+        findOption(OUTREACH_RESULT_OPTIONS, result).label,
+        findOption(SUPPORT_LEVEL_OPTIONS, supportLevel)?.label,
+    ]);
+
+export const getEntryTone = ({ result, supportLevel }) =>
+    findOption(SUPPORT_LEVEL_OPTIONS, supportLevel)?.tone ??
+    findOption(OUTREACH_RESULT_OPTIONS, result).tone;
 
 const isAfterLastContact = (entry, voter) =>
     !voter.lastContactAt || Date.parse(entry.occurredAt) > Date.parse(voter.lastContactAt);
@@ -66,11 +92,35 @@ export const applyQueuedEntries = (voter, entries = []) =>
         )
         .reduce(applyEntry, voter);
 
-/** Returns each entry once, newest first. The server's copy replaces a queued one. */
+/** Returns each entry once, newest first. A queued entry that the server lists is synced. */
 export const mergeEntries = (serverEntries, queuedEntries) => {
-    const serverClientIds = new Set(serverEntries.map((entry) => entry.clientId));
-    return [
-        ...queuedEntries.filter((entry) => !serverClientIds.has(entry.clientId)),
-        ...serverEntries,
-    ].sort((first, second) => Date.parse(second.occurredAt) - Date.parse(first.occurredAt));
+    const entriesByKey = new Map(queuedEntries.map((entry) => [getEntryKey(entry), entry]));
+    for (const entry of serverEntries) {
+        const key = getEntryKey(entry);
+        entriesByKey.set(key, { ...entry, syncState: entriesByKey.has(key) ? "synced" : null });
+    }
+    return [...entriesByKey.values()].sort(
+        (first, second) => Date.parse(second.occurredAt) - Date.parse(first.occurredAt),
+    );
+};
+
+/** Adds `queuedEntries` to a page of activity. Failed entries need a decision, so they lead. */
+export const mergeActivityPage = (page = { items: [], totalCount: 0 }, queuedEntries) => {
+    // A synced entry that is older than the loaded items is on a later page, and already counted.
+    const oldestLoadedEntry = page.items.length < page.totalCount ? page.items.at(-1) : null;
+    const isOnLaterPage = (entry) =>
+        entry.syncState === "synced" &&
+        Boolean(oldestLoadedEntry) &&
+        Date.parse(entry.occurredAt) < Date.parse(oldestLoadedEntry.occurredAt);
+    const entries = mergeEntries(
+        page.items,
+        queuedEntries.filter((entry) => !isOnLaterPage(entry)),
+    );
+    return {
+        items: [
+            ...entries.filter((entry) => entry.syncState === "failed"),
+            ...entries.filter((entry) => entry.syncState !== "failed"),
+        ],
+        totalCount: page.totalCount + entries.length - page.items.length,
+    };
 };

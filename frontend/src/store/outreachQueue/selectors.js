@@ -18,6 +18,13 @@ export const selectQueuedEntriesByVoterId = createSelector([selectLocalEntries],
     return entriesByVoterId;
 });
 
+/** `(state, receivedAtMs)`: the entries that a server count received at that time lacks. */
+export const selectUncountedEntries = createSelector(
+    [selectLocalEntries, (state, receivedAtMs = 0) => receivedAtMs],
+    (entries, receivedAtMs) =>
+        entries.filter((entry) => entry.syncState === "pending" || entry.syncedAt > receivedAtMs),
+);
+
 export const selectHeldClientIds = (state) => state.outreachQueue.heldClientIds;
 
 export const selectNextSendableEntry = (state) =>
@@ -26,13 +33,6 @@ export const selectNextSendableEntry = (state) =>
             syncState === "pending" && !selectHeldClientIds(state).includes(clientId),
     );
 
-export const selectEntryCount = createSelector(
-    [selectLocalEntries, (state, syncState) => syncState],
-    (entries, syncState) => entries.filter((entry) => entry.syncState === syncState).length,
-);
-
 export const selectIsQueueLoaded = (state) => state.outreachQueue.isLoaded;
-
-export const selectHasUnreadableEntries = (state) => state.outreachQueue.hasUnreadableEntries;
 
 export const selectFailedAttemptCount = (state) => state.outreachQueue.failedAttemptCount;

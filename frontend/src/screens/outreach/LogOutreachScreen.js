@@ -1,0 +1,84 @@
+import { useRef } from "react";
+import { useDispatch } from "react-redux";
+import {
+    ActionButton,
+    InitialsAvatar,
+    ListRow,
+    QueryContent,
+    Screen,
+    ScreenHeader,
+} from "../../components";
+import { useCampaign } from "../../hooks/useCampaign";
+import { useRequestForm } from "../../hooks/useRequestForm";
+import { useServices } from "../../hooks/useServices";
+import { useVoter } from "../../hooks/useVoter";
+import { enqueueOutreach } from "../../store/outreachQueue/thunks";
+import { formatAddress, formatVoterName } from "../../utils/voters";
+import ClosedElectionNotice from "../elections/ClosedElectionNotice";
+import OutreachFields from "./OutreachFields";
+
+const LogOutreachScreen = ({ navigation, route }) => {
+    const { voterId, taskId, method = null } = route.params;
+    const dispatch = useDispatch();
+    const { haptics } = useServices();
+    const { isElectionClosed } = useCampaign();
+    const scrollRef = useRef(null);
+    const voterQuery = useVoter(voterId);
+    const voter = voterQuery.data;
+    const isEditable = Boolean(voter) && !isElectionClosed(voter.electionId);
+
+    const { control, getFieldState, submitForm, isSubmitting } = useRequestForm({
+        defaultValues: {
+            method,
+            result: null,
+            supportLevel: null,
+            note: "",
+            followUpDate: null,
+            doNotContactReason: null,
+        },
+        onSubmit: async (values) => {
+            await dispatch(enqueueOutreach([{ voter, taskId, ...values }]));
+            haptics.signalSuccess();
+            navigation.goBack();
+        },
+    });
+
+    const saveEntry = async () => {
+        await submitForm();
+        // The required fields are at the top, and can be out of view when Save is pressed.
+        if (getFieldState("method").invalid || getFieldState("result").invalid) {
+            scrollRef.current?.scrollTo({ y: 0 });
+        }
+    };
+
+    return (
+        <Screen
+            scrollRef={scrollRef}
+            header={<ScreenHeader title="Log outreach" navigationIcon="close" />}
+            footer={
+                isEditable ? (
+                    <ActionButton isLoading={isSubmitting} onPress={saveEntry}>
+                        Save
+                    </ActionButton>
+                ) : null
+            }
+        >
+            <QueryContent query={voterQuery} errorTitle="Couldn't load this voter">
+                {() => (
+                    <>
+                        <ListRow
+                            title={formatVoterName(voter)}
+                            subtitle={formatAddress(voter)}
+                            leading={<InitialsAvatar name={formatVoterName(voter)} />}
+                            isPadded={false}
+                        />
+                        <ClosedElectionNotice electionId={voter.electionId} />
+                        {isEditable ? <OutreachFields control={control} /> : null}
+                    </>
+                )}
+            </QueryContent>
+        </Screen>
+    );
+};
+
+export default LogOutreachScreen;

@@ -1,0 +1,35 @@
+import { createSelector } from "@reduxjs/toolkit";
+import { selectCurrentCampaign } from "../campaigns/slice";
+import { selectIsOnline } from "../device/slice";
+import { selectHasWorkingSetWriteFailed } from "../workingSet/selectors";
+
+// Fewer entries, such as those of one door, are sent too quickly to report without a flicker.
+const MIN_BACKLOG_COUNT = 10;
+
+/** `failedCount` covers the selected campaign, and `pendingCount` all campaigns. */
+export const selectSyncStatus = createSelector(
+    [
+        (state) => state.outreachQueue,
+        selectCurrentCampaign,
+        selectIsOnline,
+        selectHasWorkingSetWriteFailed,
+    ],
+    (queue, campaign, isOnline, hasCacheWriteFailed) => {
+        const pendingEntries = queue.entries.filter((entry) => entry.syncState === "pending");
+        const sendableEntries = pendingEntries.filter(
+            (entry) => !queue.heldClientIds.includes(entry.clientId),
+        );
+        const failedEntries = queue.entries.filter(
+            (entry) => entry.syncState === "failed" && entry.campaignId === campaign?.id,
+        );
+        return {
+            isOnline,
+            pendingCount: pendingEntries.length,
+            failedCount: failedEntries.length,
+            isRetrying: sendableEntries.length > 0 && queue.failedAttemptCount > 0,
+            hasBacklog: sendableEntries.length >= MIN_BACKLOG_COUNT,
+            hasUnreadableEntries: queue.hasUnreadableEntries,
+            hasCacheWriteFailed,
+        };
+    },
+);
