@@ -18,6 +18,7 @@ from kinvass.elections.service import list_elections
 from kinvass.errors import InvalidInputError
 from kinvass.events.publisher import publish_campaign_event, publish_user_event
 from kinvass.events.schemas import EventTopic
+from kinvass.voters.identity import normalize_text
 
 
 def list_campaigns(session: Session, *, user_id: UUID) -> CampaignListResponse:
@@ -63,7 +64,8 @@ def update_campaign(
 
 def delete_campaign(session: Session, *, user_id: UUID, campaign_id: UUID, name: str) -> None:
     access = lock_manager_access(session, user_id=user_id, campaign_id=campaign_id)
-    if name != access.campaign.name:
+    # Keyboards differ in their capitalization and apostrophes.
+    if normalize_text(name) != normalize_text(access.campaign.name):
         raise InvalidInputError("That isn't the campaign's name.", field_name="name")
 
     # Deleting the memberships first waits for the members' running writes and refuses later ones.
