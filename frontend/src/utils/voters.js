@@ -1,3 +1,5 @@
+import { differenceInDays } from "date-fns/differenceInDays";
+import { max } from "date-fns/max";
 import {
     getCountryCallingCode,
     isSupportedCountry,
@@ -66,3 +68,7 @@ export const formatPhone = (phoneE164, regionCode) => {
 /** Whether the user has claimed `voter`, or has the voter in an unfinished task. */
 export const canLogOutreach = (voter, userId) =>
     voter.claimedBy === userId || Boolean(voter.assignedTaskId);
+
+/** Returns the full days since the claim or the last contact, whichever is later. */
+export const countIdleClaimDays = ({ claimedAt, lastContactAt }) =>
+    differenceInDays(new Date(), max([claimedAt, lastContactAt ?? claimedAt]));

@@ -1,0 +1,26 @@
+import { useMemo } from "react";
+import { useSelector } from "react-redux";
+import { useGetVoterQuery } from "../api";
+import { selectQueuedEntriesByVoterId } from "../store/outreachQueue/selectors";
+import { selectSavedVoter } from "../store/workingSet/selectors";
+import { applyQueuedEntries } from "../utils/outreach";
+
+/**
+ * Returns a query whose `data` is the server's voter, or the saved copy until that arrives. Queued
+ * entries are applied to both.
+ */
+export const useVoter = (voterId) => {
+    const { currentData: serverVoter, error, isFetching, refetch } = useGetVoterQuery({ voterId });
+    const savedVoter = useSelector((state) => selectSavedVoter(state, voterId));
+    const entries = useSelector((state) => selectQueuedEntriesByVoterId(state)[voterId]);
+
+    const voter = useMemo(() => {
+        if (serverVoter) {
+            return applyQueuedEntries({ ...savedVoter, ...serverVoter }, entries);
+        }
+        return savedVoter && { ...savedVoter, assignedTaskId: savedVoter.taskSlots[0]?.taskId };
+    }, [serverVoter, savedVoter, entries]);
+
+    const isDeleted = error?.errorCode === "not_found";
+    return { data: isDeleted ? undefined : voter, error: isFetching ? undefined : error, refetch };
+};

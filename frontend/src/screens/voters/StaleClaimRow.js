@@ -1,0 +1,36 @@
+import { useNavigation } from "@react-navigation/native";
+import { ActionButton, StatusBadge } from "../../components";
+import { useClaimRelease } from "../../hooks/useClaimRelease";
+import { countIdleClaimDays, formatVoterName } from "../../utils/voters";
+import VoterRow from "./VoterRow";
+
+const StaleClaimRow = ({ voter, isReadOnly }) => {
+    const navigation = useNavigation();
+    const [releaseClaim, isReleasing] = useClaimRelease(voter);
+
+    return (
+        <VoterRow
+            voter={voter}
+            subtitle={`Held by ${voter.claimedByName}`}
+            trailing={null}
+            trailingAction={
+                isReadOnly ? null : (
+                    <ActionButton
+                        variant="outlined"
+                        isCompact
+                        aria-label={`Release ${formatVoterName(voter)}`}
+                        isLoading={isReleasing}
+                        onPress={releaseClaim}
+                    >
+                        Release
+                    </ActionButton>
+                )
+            }
+            onPress={() => navigation.navigate("VoterDetail", { voterId: voter.id })}
+        >
+            <StatusBadge label={`Idle ${countIdleClaimDays(voter)} days`} tone="warning" />
+        </VoterRow>
+    );
+};
+
+export default StaleClaimRow;

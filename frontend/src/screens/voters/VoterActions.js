@@ -1,0 +1,96 @@
+import { ActionButton, ButtonRow, NoticeBanner } from "../../components";
+import { useCampaign } from "../../hooks/useCampaign";
+import { useClaim } from "../../hooks/useClaim";
+import { useClaimRelease } from "../../hooks/useClaimRelease";
+import { useConfirmation } from "../../hooks/useConfirmation";
+import { useVoterContact } from "../../hooks/useVoterContact";
+import { canLogOutreach, formatVoterName } from "../../utils/voters";
+
+const MIN_BUTTON_WIDTH = 88;
+
+/** Runs `onPress`. If `requiresClaim`, it asks and claims the voter first. */
+const ContactButton = ({ voter, label, requiresClaim, onPress, ...buttonProps }) => {
+    const requestConfirmation = useConfirmation();
+    const [claimVoter, isClaiming] = useClaim(voter, { onSuccess: onPress });
+
+    const confirmClaim = async () => {
+        const isConfirmed = await requestConfirmation({
+            title: `Claim ${formatVoterName(voter)} first?`,
+            message:
+                "A claim tells your team that you're reaching out, and lets you log the result.",
+            confirmLabel: `Claim and ${label.toLowerCase()}`,
+        });
+        if (isConfirmed) {
+            await claimVoter();
+        }
+    };
+
+    return (
+        <ActionButton
+            variant="tonal"
+            isCompact
+            isLoading={isClaiming}
+            onPress={requiresClaim ? confirmClaim : onPress}
+            {...buttonProps}
+        >
+            {label}
+        </ActionButton>
+    );
+};
+
+/** Call, Text and Release, under the reason why the voter must not be contacted, if there is one. */
+const VoterActions = ({ voter, taskId }) => {
+    const { user, isManager, isElectionClosed } = useCampaign();
+    const { restrictionMessage, isPhoneUsable, startCall, startText } = useVoterContact(voter, {
+        taskId,
+    });
+    const [releaseClaim, isReleasing] = useClaimRelease(voter);
+
+    const isClaimed = Boolean(voter.claimedBy);
+    const requiresClaim = !canLogOutreach(voter, user.id);
+    const contactProps = {
+        voter,
+        requiresClaim,
+        disabled: !isPhoneUsable || (requiresClaim && isClaimed),
+    };
+
+    return (
+        <>
+            {restrictionMessage ? (
+                <NoticeBanner
+                    tone={voter.doNotContactReason ? "error" : "warning"}
+                    icon={voter.doNotContactReason ? "cancel" : "phone-off-outline"}
+                    message={restrictionMessage}
+                />
+            ) : null}
+            {isElectionClosed(voter.electionId) ? null : (
+                <ButtonRow minButtonWidth={MIN_BUTTON_WIDTH}>
+                    <ContactButton
+                        label="Call"
+                        icon="phone"
+                        onPress={startCall}
+                        {...contactProps}
+                    />
+                    <ContactButton
+                        label="Text"
+                        icon="message-text"
+                        onPress={startText}
+                        {...contactProps}
+                    />
+                    {voter.claimedBy === user.id || (isClaimed && isManager) ? (
+                        <ActionButton
+                            variant="outlined"
+                            isCompact
+                            isLoading={isReleasing}
+                            onPress={releaseClaim}
+                        >
+                            Release
+                        </ActionButton>
+                    ) : null}
+                </ButtonRow>
+            )}
+        </>
+    );
+};
+
+export default VoterActions;
