@@ -12,6 +12,7 @@ from kinvass.accounts.sessions import authenticate_token
 from kinvass.config import SettingsDependency
 from kinvass.database import SessionDependency
 from kinvass.errors import UnauthorizedError
+from kinvass.events.publisher import set_event_origin
 from kinvass.rate_limits import RateLimiterDependency
 
 Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
@@ -22,7 +23,9 @@ def get_user_session(
 ) -> UserSession:
     if credentials is None:
         raise UnauthorizedError("Sign in to continue.")
-    return authenticate_token(session, token=credentials.credentials, settings=settings)
+    user_session = authenticate_token(session, token=credentials.credentials, settings=settings)
+    set_event_origin(session, user_session_id=user_session.id)
+    return user_session
 
 
 CurrentUserSession = Annotated[UserSession, Depends(get_user_session)]

@@ -2,6 +2,7 @@ from http import HTTPStatus
 
 from fastapi import APIRouter, BackgroundTasks
 
+from kinvass import offboarding
 from kinvass.accounts import password_reset, service, sessions
 from kinvass.accounts.dependencies import (
     CurrentUserId,
@@ -16,6 +17,7 @@ from kinvass.accounts.schemas import (
     SessionResponse,
     SignInRequest,
     SignUpRequest,
+    SoleManagerCampaignListResponse,
     UserResponse,
 )
 from kinvass.config import SettingsDependency
@@ -88,3 +90,17 @@ def change_password(
     body: PasswordChangeRequest,
 ) -> None:
     service.change_password(session, user_session=user_session, body=body, verifier=verifier)
+
+
+@router.get("/account/sole-manager-campaigns", tags=["campaigns"])
+def list_sole_manager_campaigns(
+    session: SessionDependency, user_id: CurrentUserId
+) -> SoleManagerCampaignListResponse:
+    """List the campaigns that block the deletion of the caller's account."""
+    campaigns = offboarding.list_sole_manager_campaigns(session, user_id=user_id)
+    return SoleManagerCampaignListResponse.model_validate({"items": campaigns})
+
+
+@router.delete("/account", status_code=HTTPStatus.NO_CONTENT)
+def delete_account(session: SessionDependency, user_id: CurrentUserId) -> None:
+    offboarding.delete_account(session, user_id=user_id)

@@ -37,3 +37,22 @@ test("repeats the request when Retry is pressed after a timeout", async () => {
 
     expect(device.fakeApi.getRequests("signIn")).toHaveLength(2);
 });
+
+test("sends no request while a field is empty", async () => {
+    const device = createTestDevice({ user: null });
+    await device.launchApp();
+
+    await pressButton("Sign in");
+
+    expect(screen.getAllByText("This is required.")).toHaveLength(2);
+    expect(device.fakeApi.getRequests("signIn")).toEqual([]);
+});
+
+test("mentions the invite when an invite link opened the app", async () => {
+    const device = createTestDevice({ user: null });
+    device.services.links.setInitialUrl("kinvass://join/K7M4QX");
+
+    await device.launchApp();
+
+    expect(screen.getByText(/You've been invited/)).toBeOnTheScreen();
+});

@@ -1,8 +1,20 @@
+import { isAnyOf } from "@reduxjs/toolkit";
 import { api } from "../../api";
 import { requestSettled } from "../../api/baseApi";
 import { showInfoToast } from "../../utils/toasts";
-import { selectToken, sessionEnded, sessionSlice } from "./slice";
-import { endSession } from "./thunks";
+import { appForegrounded, connectionRestored } from "../device/slice";
+import { flushRevocations } from "./revocations";
+import {
+    selectToken,
+    selectUserId,
+    sessionEnded,
+    sessionSlice,
+    sessionStarted,
+    userUpdated,
+} from "./slice";
+import { endSession, saveSession } from "./thunks";
+
+const { getAccount, updateAccount } = api.endpoints;
 
 const registerListeners = (startListening) => {
     startListening({
@@ -19,6 +31,19 @@ const registerListeners = (startListening) => {
         effect: (action, { dispatch, extra: services }) => {
             dispatch(api.util.resetApiState());
             services.files.clearCache();
+        },
+    });
+    startListening({
+        matcher: isAnyOf(sessionStarted, sessionEnded, appForegrounded, connectionRestored),
+        effect: (action, { extra: services }) => flushRevocations(services),
+    });
+    startListening({
+        matcher: isAnyOf(getAccount.matchFulfilled, updateAccount.matchFulfilled),
+        effect: async ({ payload: user }, { dispatch, getState }) => {
+            if (user.id === selectUserId(getState())) {
+                dispatch(userUpdated(user));
+                await dispatch(saveSession());
+            }
         },
     });
 };

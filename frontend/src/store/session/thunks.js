@@ -1,5 +1,6 @@
-import { sendRequest } from "../../api/httpClient";
-import { selectToken, sessionEnded, sessionStarted } from "./slice";
+import { selectIsLockEnabled } from "../lock/slice";
+import { enqueueRevocation, flushRevocations } from "./revocations";
+import { selectToken, selectUser, sessionEnded, sessionStarted } from "./slice";
 import { deleteStoredSession, readStoredSession, writeStoredSession } from "./storage";
 
 export const restoreSession = () => async (dispatch, getState, services) => {
@@ -8,11 +9,20 @@ export const restoreSession = () => async (dispatch, getState, services) => {
     dispatch(session ? sessionStarted(session) : sessionEnded());
 };
 
-/** @param {{ token: string, user: object }} session The response of a sign-in or sign-up. */
+/** @param {{ token: string, user: object }} session The response of a sign-in, sign-up or reset. */
 export const startSession = (session) => async (dispatch, getState, services) => {
     await writeStoredSession(services, session);
     dispatch(sessionStarted(session));
 };
+
+/** Writes the current session, with `changes` applied, to secure storage. */
+export const saveSession = (changes) => (dispatch, getState, services) =>
+    writeStoredSession(services, {
+        token: selectToken(getState()),
+        user: selectUser(getState()),
+        isLockEnabled: selectIsLockEnabled(getState()),
+        ...changes,
+    });
 
 /** Ends the session on this device only. */
 export const endSession = () => async (dispatch, getState, services) => {
@@ -20,9 +30,10 @@ export const endSession = () => async (dispatch, getState, services) => {
     await deleteStoredSession(services);
 };
 
-/** Ends the session at once, also offline, and then asks the server to revoke its token. */
+/** Ends the session at once, also offline. The server revokes its token when it is reachable. */
 export const signOut = () => async (dispatch, getState, services) => {
     const token = selectToken(getState());
     await dispatch(endSession());
-    await sendRequest(services, { method: "POST", url: "/auth/logout", token });
+    await enqueueRevocation(services, token);
+    await flushRevocations(services);
 };

@@ -1,0 +1,61 @@
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import { useDispatch } from "react-redux";
+import {
+    ActionButton,
+    IconCircle,
+    InitialsAvatar,
+    ListRow,
+    SecondaryText,
+    SurfaceCard,
+} from "../../components";
+import { destinationRequested } from "../../store/destination/slice";
+import { spacing } from "../../theme";
+
+const BlockingCampaignCard = ({ campaign }) => {
+    const dispatch = useDispatch();
+    const openScreen = (name) => dispatch(destinationRequested({ name, campaignId: campaign.id }));
+
+    return (
+        <SurfaceCard>
+            <ListRow
+                title={campaign.name}
+                subtitle="You're the only manager"
+                leading={<InitialsAvatar name={campaign.name} />}
+                isPadded={false}
+            />
+            <ActionButton icon="account-arrow-up-outline" onPress={() => openScreen("MemberList")}>
+                Promote a member
+            </ActionButton>
+            <ActionButton variant="outlined" onPress={() => openScreen("CampaignDeletion")}>
+                Delete the campaign
+            </ActionButton>
+        </SurfaceCard>
+    );
+};
+
+/** Explains why the account cannot be deleted yet, and offers both remedies for each campaign. */
+const SoleManagerNotice = ({ campaigns }) => (
+    <>
+        <View style={styles.message}>
+            <IconCircle icon="account-alert-outline" tone="warning" size={72} />
+            <Text role="heading" aria-level={2} variant="titleLarge" style={styles.text}>
+                Promote another manager first
+            </Text>
+            <SecondaryText style={styles.text}>
+                Every campaign needs a manager. Before you delete your account, hand yours over or
+                delete it.
+            </SecondaryText>
+        </View>
+        {campaigns.map((campaign) => (
+            <BlockingCampaignCard key={campaign.id} campaign={campaign} />
+        ))}
+    </>
+);
+
+const styles = StyleSheet.create({
+    message: { alignItems: "center", gap: spacing.sm, padding: spacing.lg },
+    text: { textAlign: "center" },
+});
+
+export default SoleManagerNotice;
