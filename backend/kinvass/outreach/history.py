@@ -7,11 +7,12 @@ from sqlalchemy.orm import Session, selectinload
 
 from kinvass.access import CampaignAccess, get_campaign_access, require_manager
 from kinvass.clock import get_day_start
-from kinvass.elections.models import Election
 from kinvass.errors import InvalidInputError, NotFoundError
 from kinvass.outreach.models import Outreach
 from kinvass.outreach.schemas import OutreachQuery
 from kinvass.pagination import RowPage, fetch_page
+from kinvass.restrictions.queries import build_person_condition
+from kinvass.voters.access import load_voter
 from kinvass.voters.models import Voter
 
 
@@ -41,11 +42,13 @@ def _authorize_scope(
 ) -> tuple[CampaignAccess, ColumnElement[bool]]:
     """Return the caller's access, and the condition for the voter or campaign of `query`."""
     if query.voter_id:
-        voter = session.get(Voter, query.voter_id)
-        if voter is None or query.campaign_id not in (None, voter.campaign_id):
+        voter = load_voter(session, voter_id=query.voter_id)
+        if query.campaign_id not in (None, voter.campaign_id):
             raise NotFoundError
         access = get_campaign_access(session, user_id=user_id, campaign_id=voter.campaign_id)
-        return access, _build_person_condition(voter)
+        # History follows the person across the campaign's elections.
+        is_same_person = build_person_condition(voter.campaign_id, voter.person_key)
+        return access, Outreach.voter_id.in_(select(Voter.id).where(is_same_person))
 
     if query.campaign_id is None:
         raise InvalidInputError("Choose a voter or a campaign.", field_name="campaignId")
@@ -53,13 +56,3 @@ def _authorize_scope(
     if query.user_id != user_id:
         require_manager(access)
     return access, Outreach.campaign_id == query.campaign_id
-
-
-def _build_person_condition(voter: Voter) -> ColumnElement[bool]:
-    """History follows the person across the campaign's elections."""
-    election_ids = select(Election.id).where(Election.campaign_id == voter.campaign_id)
-    return Outreach.voter_id.in_(
-        select(Voter.id).where(
-            Voter.election_id.in_(election_ids), Voter.person_key == voter.person_key
-        )
-    )

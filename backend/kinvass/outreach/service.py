@@ -22,6 +22,7 @@ from kinvass.restrictions.service import (
 )
 from kinvass.tasks.assignments import start_assignment_for_outreach
 from kinvass.tasks.models import Task
+from kinvass.voters.access import load_voter, lock_voter
 from kinvass.voters.events import publish_voter_event
 from kinvass.voters.models import OutreachResult, Voter
 
@@ -29,9 +30,7 @@ from kinvass.voters.models import OutreachResult, Voter
 def create_outreach(session: Session, *, user_id: UUID, body: OutreachRequest) -> Outreach:
     """Store the entry, or return the stored one if `body.client_id` is a replay."""
     now = get_now()
-    voter = session.get(Voter, body.voter_id)
-    if voter is None:
-        raise NotFoundError
+    voter = load_voter(session, voter_id=body.voter_id)
     # The membership lock makes a concurrent replay wait, and then find the stored entry.
     access = lock_election_access(session, user_id=user_id, election_id=voter.election_id)
     entry_statement = select(Outreach).filter_by(user_id=user_id, client_id=body.client_id)
@@ -47,7 +46,7 @@ def create_outreach(session: Session, *, user_id: UUID, body: OutreachRequest) -
         if access.election.status != ElectionStatus.CLOSED:
             start_assignment_for_outreach(session, task_id=body.task_id, user_id=user_id)
 
-    voter = _lock_voter(session, voter.id)
+    voter = lock_voter(session, voter_id=voter.id)
     values = body.model_dump(exclude={"sent_at"}) | {
         "campaign_id": voter.campaign_id,
         "election_id": voter.election_id,
@@ -72,7 +71,7 @@ def void_outreach(session: Session, *, user_id: UUID, outreach_id: UUID) -> Outr
         require_manager(access)
     require_unclosed_election(access.election)
 
-    voter = _lock_voter(session, entry.voter_id)
+    voter = lock_voter(session, voter_id=entry.voter_id)
     entry.voided_at = entry.voided_at or get_now()
     remove_entry_restrictions(session, outreach_id=entry.id)
     _recompute_voter(session, voter)
@@ -93,15 +92,6 @@ def _correct_occurred_at(body: OutreachRequest, now: datetime) -> datetime:
 def _require_election_task(session: Session, *, task_id: UUID, election_id: UUID) -> None:
     if session.scalar(select(Task.election_id).where(Task.id == task_id)) != election_id:
         raise NotFoundError
-
-
-def _lock_voter(session: Session, voter_id: UUID) -> Voter:
-    voter = session.get(
-        Voter, voter_id, populate_existing=True, with_for_update={"of": Voter, "key_share": True}
-    )
-    if voter is None:
-        raise NotFoundError
-    return voter
 
 
 def _apply_entry(session: Session, *, entry: Outreach, voter: Voter, user_id: UUID) -> None:

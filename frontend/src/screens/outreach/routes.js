@@ -1,1 +1,10 @@
-export const OUTREACH_ROUTES = [];
+import { FORM_SCREEN_OPTIONS } from "../../navigation/screenOptions";
+import LogOutreachScreen from "./LogOutreachScreen";
+import MyActivityScreen from "./MyActivityScreen";
+import TeamActivityScreen from "./TeamActivityScreen";
+
+export const OUTREACH_ROUTES = [
+    { name: "LogOutreach", component: LogOutreachScreen, options: FORM_SCREEN_OPTIONS },
+    { name: "MyActivity", component: MyActivityScreen },
+    { name: "TeamActivity", component: TeamActivityScreen },
+];
