@@ -1,0 +1,16 @@
+import { useSelector } from "react-redux";
+import { selectUserId } from "../store/session/slice";
+import { selectTaskVoters } from "../store/workingSet/selectors";
+import { applyLocalProgress, hasUnfinishedAssignment } from "../utils/tasks";
+import { countCompletedSlots } from "../utils/workList";
+
+/** Returns `task` with the user's queued entries counted in its progress and status. */
+export const useLocalProgress = (task) => {
+    const userId = useSelector(selectUserId);
+    const completedCount = useSelector((state) =>
+        hasUnfinishedAssignment(task, userId)
+            ? countCompletedSlots(selectTaskVoters(state, task.id))
+            : 0,
+    );
+    return applyLocalProgress(task, userId, completedCount);
+};

@@ -1,0 +1,13 @@
+import { createSelector } from "@reduxjs/toolkit";
+import { useSelector } from "react-redux";
+import { selectTaskVoters } from "../store/workingSet/selectors";
+import { buildWorkList } from "../utils/workList";
+
+const selectWorkList = createSelector(
+    [selectTaskVoters, (state, taskId, taskType) => taskType],
+    buildWorkList,
+);
+
+/** Returns the user's voters of `task` that are saved on the device, in working order. */
+export const useWorkList = (task) =>
+    useSelector((state) => selectWorkList(state, task.id, task.type));
