@@ -70,21 +70,37 @@ const scheduleNotification = ({ id, title, body, data = {} }, trigger) =>
         trigger: { ...trigger, channelId: CHANNEL_ID },
     });
 
+const isSchedulable = (triggerAtMs) => triggerAtMs - Date.now() >= MIN_REMINDER_DELAY_MS;
+
+/** A reminder whose time has come stays scheduled, because Android's inexact alarms fire late. */
+const cancelFutureReminders = async () => {
+    for (const { identifier, content } of await Notifications.getAllScheduledNotificationsAsync()) {
+        if (isSchedulable(content.data?.triggerAtMs)) {
+            await Notifications.cancelScheduledNotificationAsync(identifier);
+        }
+    }
+};
+
 const rescheduleReminders = async (reminders) => {
-    await Notifications.cancelAllScheduledNotificationsAsync();
+    await cancelFutureReminders();
     if ((await getPermission()) !== "granted") {
         return;
     }
     await ensureAndroidChannel();
     const nearestReminders = reminders
-        .filter(({ triggerAt }) => triggerAt.getTime() - Date.now() >= MIN_REMINDER_DELAY_MS)
+        .filter(({ triggerAt }) => isSchedulable(triggerAt.getTime()))
         .sort((first, second) => first.triggerAt - second.triggerAt)
         .slice(0, MAX_REMINDER_COUNT);
     for (const reminder of nearestReminders) {
-        await scheduleNotification(reminder, {
-            type: Notifications.SchedulableTriggerInputTypes.DATE,
-            date: reminder.triggerAt,
-        });
+        // The format of a scheduled notification's own trigger differs between the platforms.
+        const data = { ...reminder.data, triggerAtMs: reminder.triggerAt.getTime() };
+        await scheduleNotification(
+            { ...reminder, data },
+            {
+                type: Notifications.SchedulableTriggerInputTypes.DATE,
+                date: reminder.triggerAt,
+            },
+        );
     }
 };
 
@@ -167,7 +183,7 @@ export const createPushService = () => {
 
         /**
          * Shows a notification now, in the foreground too. It does nothing without the permission.
-         * A repeated `id` replaces the earlier notification and alerts again.
+         * A repeated `id` replaces the earlier notification or reminder, and alerts again.
          *
          * @param {PushNotification} notification `data` must be JSON-serializable.
          */
@@ -177,11 +193,12 @@ export const createPushService = () => {
             }
             await ensureAndroidChannel();
             presentedIds.add(String(notification.id));
+            await Notifications.cancelScheduledNotificationAsync(String(notification.id));
             await scheduleNotification(notification);
         },
 
         /**
-         * Replaces all scheduled reminders with the 64 nearest future ones in the list. It
+         * Replaces all future reminders with the 64 nearest future ones in the list. It
          * schedules none without the permission, so call it again after `register`.
          *
          * @type {(reminders: Reminder[]) => Promise<void>}
@@ -191,6 +208,7 @@ export const createPushService = () => {
         /** Cancels all reminders and removes delivered notifications from the system's list. */
         clearNotifications: async () => {
             await replaceReminders([]);
+            await Notifications.cancelAllScheduledNotificationsAsync();
             await Notifications.dismissAllNotificationsAsync();
             Notifications.clearLastNotificationResponse();
         },

@@ -8,8 +8,10 @@ jest.mock("expo-notifications", () => ({
     addNotificationReceivedListener: jest.fn(),
     addNotificationResponseReceivedListener: jest.fn(),
     cancelAllScheduledNotificationsAsync: jest.fn(),
+    cancelScheduledNotificationAsync: jest.fn(),
     clearLastNotificationResponse: jest.fn(),
     dismissAllNotificationsAsync: jest.fn(),
+    getAllScheduledNotificationsAsync: jest.fn(),
     getDevicePushTokenAsync: jest.fn(),
     getLastNotificationResponse: jest.fn(),
     getPermissionsAsync: jest.fn(),
@@ -32,12 +34,14 @@ const createReminder = (id, delayMinutes) => ({
 });
 
 let push;
-let scheduledIds;
+let scheduledRequests;
+
+const getScheduledIds = () => [...scheduledRequests.keys()];
 
 beforeEach(() => {
     jest.useFakeTimers();
     jest.clearAllMocks();
-    scheduledIds = [];
+    scheduledRequests = new Map();
     Notifications.getPermissionsAsync.mockResolvedValue(GRANTED);
     Notifications.requestPermissionsAsync.mockResolvedValue(GRANTED);
     Notifications.getDevicePushTokenAsync.mockResolvedValue({ type: Platform.OS, data: "token" });
@@ -45,11 +49,17 @@ beforeEach(() => {
     Notifications.clearLastNotificationResponse.mockImplementation(() => {
         Notifications.getLastNotificationResponse.mockReturnValue(null);
     });
-    Notifications.scheduleNotificationAsync.mockImplementation(async ({ identifier }) => {
-        scheduledIds.push(identifier);
+    Notifications.scheduleNotificationAsync.mockImplementation(async (request) => {
+        scheduledRequests.set(request.identifier, request);
+    });
+    Notifications.getAllScheduledNotificationsAsync.mockImplementation(async () => [
+        ...scheduledRequests.values(),
+    ]);
+    Notifications.cancelScheduledNotificationAsync.mockImplementation(async (identifier) => {
+        scheduledRequests.delete(identifier);
     });
     Notifications.cancelAllScheduledNotificationsAsync.mockImplementation(async () => {
-        scheduledIds = [];
+        scheduledRequests.clear();
     });
     push = createPushService();
 });
@@ -173,7 +183,7 @@ describe("presentNotification", () => {
 
         await push.presentNotification(NOTIFICATION);
 
-        expect(scheduledIds).toEqual([]);
+        expect(getScheduledIds()).toEqual([]);
     });
 });
 
@@ -181,7 +191,7 @@ describe("replaceReminders", () => {
     test("omits past reminders", async () => {
         await push.replaceReminders([createReminder("past", -1), createReminder("future", 1)]);
 
-        expect(scheduledIds).toEqual(["future"]);
+        expect(getScheduledIds()).toEqual(["future"]);
     });
 
     test("schedules the 64 nearest reminders", async () => {
@@ -191,7 +201,7 @@ describe("replaceReminders", () => {
 
         await push.replaceReminders([createReminder("distant", 2), ...nearReminders]);
 
-        expect(scheduledIds).toEqual(nearReminders.map(({ id }) => id));
+        expect(getScheduledIds()).toEqual(nearReminders.map(({ id }) => id));
     });
 
     test("retains only the last list of concurrent calls", async () => {
@@ -200,7 +210,16 @@ describe("replaceReminders", () => {
             push.replaceReminders([createReminder("new", 1)]),
         ]);
 
-        expect(scheduledIds).toEqual(["new"]);
+        expect(getScheduledIds()).toEqual(["new"]);
+    });
+
+    test("retains an overdue reminder that the system has not delivered yet", async () => {
+        await push.replaceReminders([createReminder("overdue", 1)]);
+        jest.advanceTimersByTime(120_000);
+
+        await push.replaceReminders([]);
+
+        expect(getScheduledIds()).toEqual(["overdue"]);
     });
 
     test("runs after a rejected update", async () => {
@@ -209,7 +228,7 @@ describe("replaceReminders", () => {
 
         await push.replaceReminders([createReminder("new", 1)]);
 
-        expect(scheduledIds).toEqual(["new"]);
+        expect(getScheduledIds()).toEqual(["new"]);
     });
 });
 
@@ -219,5 +238,5 @@ test("clearNotifications cancels the reminders of a pending update", async () =>
         push.clearNotifications(),
     ]);
 
-    expect(scheduledIds).toEqual([]);
+    expect(getScheduledIds()).toEqual([]);
 });

@@ -3,6 +3,7 @@ import { notificationPagesEndpoint } from "../../api/notificationPages";
 import { appForegrounded } from "../device/slice";
 import { selectToken, sessionEnded, sessionStarted } from "../session/slice";
 import { clearAlerts, presentNewNotifications, setTaskReminders } from "./alerts";
+import { registerFollowUpListener } from "./followUpReminders";
 import { notificationsSlice } from "./slice";
 import { openAlert, receiveAlert, refreshPushPermission } from "./thunks";
 
@@ -53,6 +54,7 @@ const registerListeners = (startListening) => {
                 services.backgroundTask.unregister(),
             ]),
     });
+    registerFollowUpListener(startListening);
 };
 
 export const notificationsFeature = { persistedSlices: [notificationsSlice], registerListeners };
