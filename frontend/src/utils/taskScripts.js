@@ -6,6 +6,9 @@ export const SCRIPT_PLACEHOLDER_OPTIONS = [
     { value: "{campaignName}", label: "Campaign" },
 ];
 
+/** The `voter` of a script that is shown outside a conversation. */
+export const PLACEHOLDER_VOTER = { firstName: "[voter's name]" };
+
 const SAMPLE_SPOKEN_SCRIPT =
     "Hi {firstName}, I'm {volunteerName}, a volunteer with {campaignName}. What matters most to you in this election? Can we count on your vote?";
 const SAMPLE_TEXT_SCRIPT =

@@ -32,11 +32,13 @@ export const isTaskUnfinished = (task) => isUnfinished(task.status);
 
 export const isPhoneTaskType = (type) => type === "calls" || type === "texts";
 
+export const getTaskMethod = (task) => findOption(TASK_TYPE_OPTIONS, task.type).method;
+
 export const findAssignment = (task, userId) =>
     task.assignments.find((assignment) => assignment.userId === userId);
 
 /** Returns the status of `assignment`, or of the whole task if `assignment` is undefined. */
-export const getTaskStatus = (task, assignment) =>
+const getTaskStatus = (task, assignment) =>
     assignment && task.status !== "cancelled" ? assignment.status : task.status;
 
 export const hasUnfinishedAssignment = (task, userId) =>
@@ -47,6 +49,16 @@ export const getTaskStatusOption = (task, assignment, today) => {
     const status = getTaskStatus(task, assignment);
     const isOverdue = isUnfinished(status) && Boolean(task.dueDate) && task.dueDate < today;
     return findOption(TASK_STATUS_OPTIONS, isOverdue ? "overdue" : status);
+};
+
+/** Applies a value of TASK_STATUS_OPTIONS to the user's assignment. Undefined matches any task. */
+export const matchesStatusFilter = (task, statusFilter, { userId, today }) => {
+    const assignment = findAssignment(task, userId);
+    return (
+        statusFilter === undefined ||
+        statusFilter === getTaskStatus(task, assignment) ||
+        statusFilter === getTaskStatusOption(task, assignment, today).value
+    );
 };
 
 /** "Priya N. +2", or "Unassigned" */

@@ -55,6 +55,8 @@ export const findResumeSlot = (workList, { taskType, excludedVoterIds = new Set(
     return findNextSlot(workList, latestSlot, { taskType, excludedVoterIds });
 };
 
+export const getSlotResult = (slot) => (slot.isCompleted ? slot.voter.lastResult : null);
+
 export const countCompletedSlots = (slots) => slots.filter((slot) => slot.isCompleted).length;
 
 export const summarizeWork = (workList) => {

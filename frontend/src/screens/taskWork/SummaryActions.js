@@ -1,0 +1,28 @@
+import { useNavigation } from "@react-navigation/native";
+import { ActionButton } from "../../components";
+import { useTaskCompletion } from "../../hooks/useTaskCompletion";
+
+/** The footer of WorkSummary. */
+const SummaryActions = ({ taskId, skippedCount, unsavedCount, disabled, onRevisitSkipped }) => {
+    const navigation = useNavigation();
+    const [markDone, isCompleting] = useTaskCompletion({
+        taskId,
+        remainingCount: skippedCount + unsavedCount,
+        onSuccess: () => navigation.popTo("TaskDetail", { taskId }),
+    });
+
+    return (
+        <>
+            {skippedCount > 0 ? (
+                <ActionButton variant="tonal" disabled={disabled} onPress={onRevisitSkipped}>
+                    Go back to skipped voters
+                </ActionButton>
+            ) : null}
+            <ActionButton disabled={disabled} isLoading={isCompleting} onPress={markDone}>
+                Mark done
+            </ActionButton>
+        </>
+    );
+};
+
+export default SummaryActions;
