@@ -50,11 +50,6 @@ const CampaignSettingsScreen = ({ navigation }) => {
             </RowGroup>
             <RowGroup>
                 <ListRow
-                    title="Switch campaign"
-                    leading={<IconCircle icon="swap-horizontal" tone="neutral" />}
-                    onPress={() => navigation.navigate("CampaignPicker")}
-                />
-                <ListRow
                     title="Leave campaign"
                     leading={<IconCircle icon="exit-to-app" tone="error" />}
                     hasChevron={false}
