@@ -38,6 +38,22 @@ export const setWorkingSet = (fakeApi, voters) =>
         buildPage(voterIds ? voters.filter(({ id }) => voterIds.includes(id)) : voters),
     );
 
+/** Returns voters of task-1 with every field at a realistic length, for tests of storage size. */
+export const buildLargeTaskVoters = (voterCount, overrides) =>
+    Array.from({ length: voterCount }, (_, index) =>
+        buildSavedVoter({
+            id: `5f0c2a9e-7b1d-4c3a-8e6f-${index.toString(16).padStart(12, "0")}`,
+            externalId: `NC${1_000_000 + index}`,
+            lastName: `Ruiz ${index}`,
+            addressLine: `${index + 1} Alder St, Apt 2`,
+            city: "Winston-Salem",
+            postalCode: "27101",
+            taskSlots: [buildTaskSlot({ sortIndex: index })],
+            storageRank: index + 1,
+            ...overrides,
+        }),
+    );
+
 /** Returns the response that confirms the OutreachRequest `body`. */
 export const buildConfirmation = (body) => buildEntry({ id: `entry-${body.clientId}`, ...body });
 

@@ -5,6 +5,7 @@ import { selectSyncStatus } from "../../store/outreachQueue/syncStatus";
 import { flushOutreachQueue } from "../../store/outreachQueue/thunks";
 import { refreshWorkingSet } from "../../store/workingSet/thunks";
 import { formatEntryCount } from "../../utils/outreach";
+import OrphanedEntriesNotice from "./OrphanedEntriesNotice";
 
 /** The most urgent fact about the connection and the queue, at the top of every screen. */
 const SyncBanner = () => {
@@ -69,7 +70,7 @@ const SyncBanner = () => {
             />
         );
     }
-    return null;
+    return route.name === "CampaignPicker" ? <OrphanedEntriesNotice /> : null;
 };
 
 export default SyncBanner;

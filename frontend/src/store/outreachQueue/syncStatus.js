@@ -1,7 +1,8 @@
 import { createSelector } from "@reduxjs/toolkit";
-import { selectCurrentCampaign } from "../campaigns/slice";
+import { selectCampaigns, selectCurrentCampaign } from "../campaigns/slice";
 import { selectIsOnline } from "../device/slice";
 import { selectHasWorkingSetWriteFailed } from "../workingSet/selectors";
+import { selectQueuedEntries } from "./selectors";
 
 // Fewer entries, such as those of one door, are sent too quickly to report without a flicker.
 const MIN_BACKLOG_COUNT = 10;
@@ -32,4 +33,15 @@ export const selectSyncStatus = createSelector(
             hasCacheWriteFailed,
         };
     },
+);
+
+/** The failed entries of campaigns to which the user no longer belongs. No list shows them. */
+export const selectOrphanedEntries = createSelector(
+    [selectQueuedEntries, selectCampaigns],
+    (entries, campaigns) =>
+        entries.filter(
+            (entry) =>
+                entry.syncState === "failed" &&
+                campaigns?.every((campaign) => campaign.id !== entry.campaignId),
+        ),
 );

@@ -22,8 +22,18 @@ const THROTTLE_MS = 1000;
 const RETRY_DELAY_MS = 30_000;
 const VOTER_TOPICS = ["voters", "outreach"];
 const UNRELATED_TOPICS = ["accounts", "notifications"];
+// Any other mutation causes a version check, which downloads nothing if the set is unchanged.
+const UNRELATED_MUTATIONS = [
+    "setPushToken",
+    "markNotificationRead",
+    "markAllNotificationsRead",
+    "updateNotificationSetting",
+];
 
-const isMutationFulfilled = (action) => isFulfilled(action) && action.meta.arg?.type === "mutation";
+const isRelatedMutation = (action) =>
+    isFulfilled(action) &&
+    action.meta.arg?.type === "mutation" &&
+    !UNRELATED_MUTATIONS.includes(action.meta.arg.endpointName);
 
 const invalidateForLiveEvent = ({ payload: event }, { dispatch, getState }) => {
     const state = getState();
@@ -72,7 +82,7 @@ const registerListeners = (startListening) => {
         },
     });
     startListening({
-        predicate: isMutationFulfilled,
+        predicate: isRelatedMutation,
         effect: async ({ meta }, { dispatch }) => {
             const voterId = meta.arg.originalArgs?.voterId;
             dispatch(voterId ? votersInvalidated([voterId]) : workingSetInvalidated());
