@@ -59,6 +59,18 @@ def test_only_first_page_has_total_count(team):
     assert [page["totalCount"] for page in list_all_pages(team, limit=3)] == [5, None]
 
 
+def test_pages_cover_matches_beyond_the_probed_rows(team):
+    team.add_voter(last_name="Abbott", is_priority=True)
+    team.add_voters(2 * listing.PROBED_ROWS_PER_ITEM, last_name="Baines")
+    team.add_voters(4, last_name="Young", is_priority=True)
+
+    pages = list_all_pages(team, isPriority=True, limit=2)
+
+    last_names = [item["lastName"] for page in pages for item in page["items"]]
+    assert last_names == ["Abbott"] + ["Young"] * 4
+    assert pages[0]["totalCount"] == 5
+
+
 def test_malformed_cursor_returns_field_error(team):
     assert "cursor" in list_voters(team, cursor="not a cursor")["fieldErrors"]
 
