@@ -1,8 +1,5 @@
 """Requests and voter lists for task tests."""
 
-from uuid import uuid4
-
-from kinvass.clock import get_now
 from kinvass.tasks.models import TaskVoter
 
 
@@ -39,15 +36,3 @@ def add_street(team, house_count, street="Alder St"):
 def get_assigned_voter_ids(team, task, assignee):
     rows = team.builder.find_rows(TaskVoter, task_id=task["id"], assignee_id=assignee.id)
     return {row.voter_id for row in rows}
-
-
-def post_task_outreach(actor, task_id, voter, occurred_at=None):
-    body = {
-        "clientId": uuid4(),
-        "voterId": voter.id,
-        "taskId": task_id,
-        "method": "door",
-        "result": "no_answer",
-        "occurredAt": occurred_at or get_now(),
-    }
-    return actor.post("/outreach", json=body)

@@ -6,13 +6,13 @@ import time_machine
 from kinvass.clock import get_now
 from kinvass.notifications.models import Notification
 from kinvass.outreach.models import EndedPermission
-from kinvass.tasks.assignments import remove_member_assignments
 from tests.support.builders import Team
+from tests.support.members import remove_member
+from tests.support.outreach import post_outreach
 from tests.support.tasks import (
     add_street,
     create_task,
     get_assigned_voter_ids,
-    post_task_outreach,
     put_task,
 )
 
@@ -134,19 +134,17 @@ def test_handover_to_a_member_of_another_campaign_is_refused(team, builder, task
     assert hand_over(team, task, Team(builder).volunteer).status_code == 404
 
 
-def test_voters_of_a_removed_member_go_to_the_remaining_assignee(team, builder, voters):
+def test_voters_of_a_removed_member_go_to_the_remaining_assignee(team, voters):
     task = create_task(team, assignees=[team.volunteer, team.manager], voters=voters)
 
-    with builder.begin_session() as session:
-        remove_member_assignments(session, campaign_id=team.campaign.id, user_id=team.volunteer.id)
+    remove_member(team, team.volunteer)
 
     assert get_assigned_voter_ids(team, task, team.manager) == get_ids(voters)
 
 
 @pytest.mark.usefixtures("task")
 def test_member_removal_records_the_ended_permissions(team, builder, voters):
-    with builder.begin_session() as session:
-        remove_member_assignments(session, campaign_id=team.campaign.id, user_id=team.volunteer.id)
+    remove_member(team, team.volunteer)
 
     permissions = builder.find_rows(EndedPermission, user_id=team.volunteer.id)
     assert {permission.voter_id for permission in permissions} == get_ids(voters)
@@ -168,7 +166,7 @@ def test_entry_made_before_the_voter_left_the_list_is_accepted(team, task, voter
     occurred_at = get_now()
     LIST_CHANGES[change_name](team, task).raise_for_status()
 
-    response = post_task_outreach(team.volunteer, task["id"], voters[-1], occurred_at)
+    response = post_outreach(team.volunteer, voters[-1], taskId=task["id"], occurredAt=occurred_at)
 
     assert response.is_success
 
@@ -177,7 +175,13 @@ def test_entry_made_before_the_voter_left_the_list_is_accepted(team, task, voter
 def test_entry_made_after_the_voter_left_the_list_is_refused(team, task, voters, change_name):
     LIST_CHANGES[change_name](team, task).raise_for_status()
 
-    with time_machine.travel(get_now() + timedelta(days=15)):
-        response = post_task_outreach(team.volunteer, task["id"], voters[-1])
+    with time_machine.travel(get_now() + timedelta(hours=1)):
+        response = post_outreach(team.volunteer, voters[-1], taskId=task["id"])
 
     assert response.status_code == 403
+
+
+def test_manager_reads_the_voter_ids_to_edit_them(team, task, voters):
+    voter_ids = team.manager.get(f"/tasks/{task['id']}/voter-ids").json()["voterIds"]
+
+    assert sorted(voter_ids) == sorted(str(voter.id) for voter in voters)

@@ -9,7 +9,9 @@ from kinvass.elections.models import ElectionStatus
 from kinvass.tasks.models import TaskStatus
 from tests.support.builders import Team
 from tests.support.concurrency import run_concurrently
-from tests.support.tasks import create_task, post_task, post_task_outreach, put_task
+from tests.support.members import remove_member
+from tests.support.outreach import post_outreach
+from tests.support.tasks import create_task, post_task, put_task
 
 LOS_ANGELES = "America/Los_Angeles"
 RACE_TRIAL_COUNT = 10
@@ -17,12 +19,6 @@ RACE_TRIAL_COUNT = 10
 
 def get_task(team, task):
     return team.manager.get(f"/tasks/{task.id}").json()
-
-
-def remove_member(team, member):
-    team.manager.post(
-        f"/campaigns/{team.campaign.id}/members/{member.id}/remove"
-    ).raise_for_status()
 
 
 def test_task_is_in_progress_when_one_assignee_starts(team):
@@ -38,7 +34,7 @@ def test_logging_outreach_starts_the_task(team):
     voter = team.add_voter()
     task = team.add_task(assignees=[team.volunteer], voters=[voter])
 
-    post_task_outreach(team.volunteer, task.id, voter).raise_for_status()
+    post_outreach(team.volunteer, voter, taskId=task.id).raise_for_status()
 
     assert get_task(team, task)["status"] == "in_progress"
 

@@ -1,4 +1,9 @@
+import { useState } from "react";
+import { useDispatch, useSelector } from "react-redux";
 import { api } from "../api";
+import { selectIsOnline } from "../store/device/slice";
+import { holdEnded } from "../store/outreachQueue/slice";
+import { flushOutreachQueue } from "../store/outreachQueue/thunks";
 import { formatQuantity } from "../utils/text";
 import { showSuccessToast } from "../utils/toasts";
 import { useConfirmation } from "./useConfirmation";
@@ -7,6 +12,9 @@ import { useServices } from "./useServices";
 
 /** Returns the "Mark done" action, which asks first if voters remain, and whether it is running. */
 export const useTaskCompletion = ({ taskId, remainingCount, onSuccess }) => {
+    const dispatch = useDispatch();
+    const isOnline = useSelector(selectIsOnline);
+    const [isFlushing, setIsFlushing] = useState(false);
     const { haptics } = useServices();
     const requestConfirmation = useConfirmation();
     const [completeTask, isCompleting] = useServerAction(api.endpoints.completeTask, {
@@ -18,6 +26,15 @@ export const useTaskCompletion = ({ taskId, remainingCount, onSuccess }) => {
         },
     });
 
+    // Network latency could otherwise date the last entry after the assignment's end, and the
+    // server would refuse it.
+    const sendQueuedEntries = async () => {
+        setIsFlushing(true);
+        dispatch(holdEnded());
+        await dispatch(flushOutreachQueue());
+        setIsFlushing(false);
+    };
+
     const markDone = async () => {
         const isConfirmed =
             remainingCount <= 0 ||
@@ -27,10 +44,14 @@ export const useTaskCompletion = ({ taskId, remainingCount, onSuccess }) => {
                 confirmLabel: "Finish task",
                 cancelLabel: "Keep going",
             }));
-        if (isConfirmed) {
-            await completeTask({ taskId });
+        if (!isConfirmed) {
+            return;
         }
+        if (isOnline) {
+            await sendQueuedEntries();
+        }
+        await completeTask({ taskId });
     };
 
-    return [markDone, isCompleting];
+    return [markDone, isFlushing || isCompleting];
 };
