@@ -49,14 +49,14 @@ def fetch_page(
     order = [column.desc() if is_descending else column.asc() for column in sort_columns]
     page_statement = statement.order_by(*order).limit(query.limit + 1)
     if query.cursor:
-        sort_key, cursor_key = tuple_(*sort_columns), _decode_cursor(query.cursor, sort_columns)
+        sort_key, cursor_key = tuple_(*sort_columns), decode_cursor(query.cursor, sort_columns)
         page_statement = page_statement.where(
             sort_key < cursor_key if is_descending else sort_key > cursor_key
         )
 
     rows = session.scalars(page_statement).all()
     items = rows[: query.limit]
-    next_cursor = _encode_cursor(items[-1], sort_columns) if len(rows) > query.limit else None
+    next_cursor = encode_cursor(items[-1], sort_columns) if len(rows) > query.limit else None
     if query.cursor:
         return RowPage(items, next_cursor, total_count=None)
     total_count = count_rows(session, statement) if next_cursor else len(items)
@@ -67,12 +67,12 @@ def count_rows(session: Session, statement: Select[Any]) -> int:
     return session.scalars(select(func.count()).select_from(statement.subquery())).one()
 
 
-def _encode_cursor(row: object, sort_columns: SortColumns) -> str:
+def encode_cursor(row: object, sort_columns: SortColumns) -> str:
     values = [getattr(row, column.key) for column in sort_columns]
     return urlsafe_b64encode(to_json(values)).decode()
 
 
-def _decode_cursor(cursor: str, sort_columns: SortColumns) -> tuple[Any, ...]:
+def decode_cursor(cursor: str, sort_columns: SortColumns) -> tuple[Any, ...]:
     try:
         values = from_json(urlsafe_b64decode(cursor))
         RequestModel.reject_nul_characters(values)

@@ -12,7 +12,7 @@ from sqlalchemy import ColumnElement, Select, func, select, text, tuple_
 from sqlalchemy.orm import Session
 
 from kinvass.access import get_election_access
-from kinvass.pagination import _decode_cursor, _encode_cursor, count_rows
+from kinvass.pagination import count_rows, decode_cursor, encode_cursor
 from kinvass.voters.filters import build_voter_condition
 from kinvass.voters.models import Voter
 from kinvass.voters.schemas import (
@@ -47,7 +47,7 @@ def list_voters(session: Session, *, user_id: UUID, query: VoterListQuery) -> Vo
     has_next_page = len(voter_ids) > query.limit and len(voters) > 0
     return VoterPage(
         items=[VoterSummary.model_validate(voter) for voter in voters],
-        next_cursor=_encode_cursor(voters[-1], SORT_COLUMNS) if has_next_page else None,
+        next_cursor=encode_cursor(voters[-1], SORT_COLUMNS) if has_next_page else None,
         total_count=None if query.cursor else match_count,
     )
 
@@ -71,7 +71,7 @@ def _select_remaining_keys(query: VoterListQuery) -> Select[UUID, str]:
     """Select the sort keys of the election's voters that follow the cursor."""
     statement = select(Voter.id, Voter.sort_name).where(Voter.election_id == query.election_id)
     if query.cursor:
-        return statement.where(tuple_(*SORT_COLUMNS) > _decode_cursor(query.cursor, SORT_COLUMNS))
+        return statement.where(tuple_(*SORT_COLUMNS) > decode_cursor(query.cursor, SORT_COLUMNS))
     return statement
 
 
