@@ -11,14 +11,19 @@ const DAYS_PER_WEEK = 7;
 // Constructing an Intl.DateTimeFormat takes milliseconds on Hermes.
 const dateFormatsByTimeZone = {};
 
+const createDateFormat = (timeZone) => {
+    const options = { year: "numeric", month: "2-digit", day: "2-digit" };
+    try {
+        return new Intl.DateTimeFormat("en-US", { ...options, timeZone });
+    } catch {
+        // An older phone rejects a recent `timeZone`, such as "Europe/Kyiv". Use the device's own.
+        return new Intl.DateTimeFormat("en-US", options);
+    }
+};
+
 /** Returns the calendar date of `instant` in `timeZone`. */
 export const getCalendarDate = (instant, timeZone) => {
-    dateFormatsByTimeZone[timeZone] ??= new Intl.DateTimeFormat("en-US", {
-        timeZone,
-        year: "numeric",
-        month: "2-digit",
-        day: "2-digit",
-    });
+    dateFormatsByTimeZone[timeZone] ??= createDateFormat(timeZone);
     const [month, day, year] = dateFormatsByTimeZone[timeZone].format(instant).split("/");
     return `${year}-${month}-${day}`;
 };
@@ -58,3 +63,6 @@ export const formatTimestamp = (timestamp) => {
     const dayName = RELATIVE_DAY_NAMES[differenceInCalendarDays(instant, new Date())];
     return dayName ? `${dayName}, ${format(instant, "h:mm a")}` : formatShortDate(timestamp);
 };
+
+/** "Tue" */
+export const formatWeekday = (date) => format(parseISO(date), "EEE");

@@ -1,1 +1,3 @@
-export const DASHBOARD_ROUTES = [];
+import FollowUpListScreen from "./FollowUpListScreen";
+
+export const DASHBOARD_ROUTES = [{ name: "FollowUps", component: FollowUpListScreen }];
