@@ -2,22 +2,27 @@ const { defineConfig } = require("@playwright/test");
 const fs = require("node:fs");
 const path = require("node:path");
 const which = require("which");
-const addresses = require("./support/addresses");
+const {
+    APP_PORT,
+    APP_URL,
+    DATABASE_URL,
+    MAIL_DIRECTORY,
+    ROOT_DIRECTORY,
+    SERVER_PORT,
+    SERVER_URL,
+    SMTP_PORT,
+} = require("./support/addresses");
 
-const { APP_PORT, APP_URL, MAIL_DIRECTORY, SERVER_PORT, SERVER_URL, SMTP_PORT } = addresses;
-const ROOT_DIRECTORY = path.resolve(__dirname, "..");
 const PYTHON = "dotenv -e dev/development.env -- poetry -P backend run python";
 
-const databaseUrl = new URL(process.env.DATABASE_URL ?? "postgresql:///postgres");
-databaseUrl.pathname = `/kinvass_e2e_${SERVER_PORT}`;
 fs.mkdirSync(path.dirname(MAIL_DIRECTORY), { recursive: true });
 
 const apiServer = {
     command:
-        `${PYTHON} -m dev.server.prepare_demo --recreate && ` +
+        `${PYTHON} -m dev.server.recreate_database && ` +
         `${PYTHON} -m uvicorn dev.server.app:create_dev_app --factory --port ${SERVER_PORT} ` +
         "--log-level warning --timeout-keep-alive 75",
-    env: { DATABASE_URL: databaseUrl.href, SMTP_URL: `smtp://127.0.0.1:${SMTP_PORT}` },
+    env: { DATABASE_URL, SMTP_URL: `smtp://127.0.0.1:${SMTP_PORT}` },
     url: `${SERVER_URL}/health`,
 };
 const mailServer = {
@@ -54,6 +59,7 @@ module.exports = defineConfig({
     projects: [
         { name: "tests", testDir: "tests" },
         { name: "screenshots", testDir: "screenshots" },
+        { name: "benchmarks", testDir: "benchmarks" },
     ],
     webServer: servers.map((server) => ({ ...server, cwd: ROOT_DIRECTORY, timeout: 600_000 })),
 });
