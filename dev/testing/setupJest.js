@@ -15,3 +15,13 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
 
 // Friday noon in New York, 18 days before the election of `buildElection`.
 beforeEach(() => jest.useFakeTimers({ now: new Date("2027-10-15T16:00:00Z") }));
+
+// @exodus/bytes takes a global Buffer as proof of Node's TextDecoder, but Expo's reads only UTF-8.
+// A phone has no Buffer, so the library is loaded without it.
+jest.mock("@exodus/bytes/encoding-lite.js", () => {
+    const { Buffer: nodeBuffer } = globalThis;
+    globalThis.Buffer = undefined;
+    const library = jest.requireActual("@exodus/bytes/encoding-lite.js");
+    globalThis.Buffer = nodeBuffer;
+    return library;
+});

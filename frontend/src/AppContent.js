@@ -2,6 +2,7 @@ import { Portal } from "react-native-paper";
 import { ScreenBannerContext, ToastHost } from "./components";
 import { useStartup } from "./hooks/useStartup";
 import NavigationRoot from "./navigation/NavigationRoot";
+import { useDeepLinks } from "./navigation/useDeepLinks";
 import LockGate from "./screens/lock/LockGate";
 import SyncBanner from "./screens/outreach/SyncBanner";
 
@@ -9,6 +10,7 @@ const SCREEN_BANNER = <SyncBanner />;
 
 const AppContent = () => {
     const isStarted = useStartup();
+    useDeepLinks(isStarted);
     if (!isStarted) {
         return null;
     }

@@ -1,21 +1,18 @@
 import { useState } from "react";
 import { FlatList, StyleSheet } from "react-native";
 import { spacing } from "../theme";
+import { normalizeSearchText } from "../utils/searchText";
 import CheckRow from "./CheckRow";
 import SearchField from "./SearchField";
 import SecondaryText from "./SecondaryText";
 
-const COMBINING_MARKS = /[\u0300-\u036f]/g;
-
-const normalizeText = (text) => text.normalize("NFD").replace(COMBINING_MARKS, "").toLowerCase();
-
 const filterOptions = (options, searchText) => {
-    const query = normalizeText(searchText.trim());
+    const query = normalizeSearchText(searchText.trim());
     if (!query) {
         return options;
     }
     return options.filter(({ label, description }) =>
-        normalizeText(`${label} ${description ?? ""}`).includes(query),
+        normalizeSearchText(`${label} ${description ?? ""}`).includes(query),
     );
 };
 

@@ -7,7 +7,6 @@ import { selectCurrentCampaign } from "../store/campaigns/slice";
 import { selectUserId } from "../store/session/slice";
 import { getNavigationTheme } from "../theme";
 import RootStack from "./RootStack";
-import { useDeepLinks } from "./useDeepLinks";
 import { usePendingDestination } from "./usePendingDestination";
 
 const NavigationScope = ({ userId, campaignId }) => {
@@ -35,7 +34,6 @@ const NavigationScope = ({ userId, campaignId }) => {
 const NavigationRoot = () => {
     const userId = useSelector(selectUserId);
     const campaignId = useSelector((state) => selectCurrentCampaign(state)?.id);
-    useDeepLinks();
 
     return (
         <NavigationScope key={`${userId}/${campaignId}`} userId={userId} campaignId={campaignId} />

@@ -5,11 +5,14 @@ import { destinationRequested } from "../store/destination/slice";
 import { parseDeepLink } from "./deepLinks";
 
 /** Turns each link that opens the app into a pending destination. */
-export const useDeepLinks = () => {
+export const useDeepLinks = (isStarted) => {
     const dispatch = useDispatch();
     const { links } = useServices();
 
     useEffect(() => {
+        if (!isStarted) {
+            return undefined;
+        }
         const handleUrl = (url) => {
             const destination = parseDeepLink(url);
             if (destination) {
@@ -18,5 +21,5 @@ export const useDeepLinks = () => {
         };
         links.getInitialUrl().then(handleUrl);
         return links.subscribe(handleUrl);
-    }, [dispatch, links]);
+    }, [dispatch, links, isStarted]);
 };

@@ -20,7 +20,7 @@ export const usePendingDestination = ({ navigationRef, isReady, userId, campaign
             if (destination.electionId) {
                 dispatch(electionSelected(destination.electionId));
             }
-            navigationRef.navigate(destination.name, destination.params);
+            navigationRef.navigate(destination.name, destination.params, destination.options);
             dispatch(destinationHandled());
         } else if (campaigns?.some(({ id }) => id === destination.campaignId)) {
             dispatch(campaignSelected(destination.campaignId));

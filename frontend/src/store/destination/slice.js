@@ -8,7 +8,7 @@ export const destinationSlice = createSlice({
     name: "destination",
     initialState: { pendingDestination: null },
     reducers: {
-        /** The payload is `{ name, params, campaignId, electionId }`; only `name` is required. */
+        /** The payload is `{ name, params?, options?, campaignId?, electionId? }`. */
         destinationRequested: (state, { payload }) => {
             state.pendingDestination = payload;
         },
