@@ -23,7 +23,7 @@ const NotificationListScreen = ({ navigation }) => {
         offlineMessage: "Connect to mark notifications as read",
     });
     const hasUnread = query.unreadCount > 0;
-    const openSettings = () => navigation.popTo("CampaignTabs", { screen: "SettingsTab" });
+    const openSettings = () => navigation.navigate("NotificationSettings");
 
     const header = (
         <ScreenHeader

@@ -20,7 +20,7 @@ const PushPermissionCard = () => {
                 isPadded={false}
                 leading={<IconCircle icon="bell-ring-outline" />}
                 title="Get alerts on this phone"
-                subtitle="Hear about new work, due dates and follow-ups. Alerts never name a voter."
+                subtitle="Know when you get a new task, and when a task or follow-up is due."
             />
             <ButtonRow>
                 <ActionButton

@@ -9,11 +9,11 @@ const { markNotificationRead, setPushToken } = api.endpoints;
 
 /** Shows the system's prompt if the permission is undetermined, and enables alerts if granted. */
 export const registerForPush = () => async (dispatch, getState, services) => {
+    // The permission cannot hide the card: after one refusal, Android reports "undetermined".
+    dispatch(permissionCardDismissed());
     const pushToken = await services.push.register();
     const permission = await services.push.getPermission();
     dispatch(pushPermissionChanged(permission));
-    // After one refusal, Android still reports "undetermined".
-    dispatch(permissionCardDismissed());
     if (permission === "granted") {
         dispatch(setPushToken.initiate({ pushTokenRequest: { pushToken } }, { track: false }));
         await restoreReminders(services);
