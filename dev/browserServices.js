@@ -1,9 +1,11 @@
 import { createFakeServices } from "./fakes";
 import { createBrowserFiles } from "./fakes/browserFiles";
+import { createFakeContacts } from "./fakes/contacts";
 import { createFakeLinks } from "./fakes/links";
 import { createFakeNetwork } from "./fakes/network";
 import { createFakeSecureStorage } from "./fakes/secureStorage";
 import { createFakeStorage } from "./fakes/storage";
+import demoContacts from "./fixtures/demo_contacts.json";
 
 /** Exposes the localStorage keys that start with `prefix` through the methods of a Map. */
 const createLocalStorageMap = (prefix) => ({
@@ -15,6 +17,12 @@ const createLocalStorageMap = (prefix) => ({
             .filter((key) => key.startsWith(prefix))
             .map((key) => key.slice(prefix.length)),
 });
+
+const createDemoContacts = () => {
+    const contacts = createFakeContacts();
+    contacts.setContacts(demoContacts);
+    return contacts;
+};
 
 const createBrowserNetwork = () => {
     const network = createFakeNetwork();
@@ -34,13 +42,14 @@ const createBrowserLinks = () => {
 
 /**
  * Creates the services of the browser preview and of Playwright: the fakes, with a real server
- * connection, real files and storage that survives a reload.
+ * connection, real files, a demo address book and storage that survives a reload.
  */
 export const createBrowserServices = ({ serverUrl }) =>
     createFakeServices({
         serverUrl,
         httpAdapter: "xhr",
         openSocket: (url) => new WebSocket(url),
+        contacts: createDemoContacts(),
         files: createBrowserFiles(),
         links: createBrowserLinks(),
         network: createBrowserNetwork(),

@@ -34,12 +34,12 @@ def list_matches(session: Session, *, user_id: UUID, query: MatchListQuery) -> M
 
 def get_match_summary(session: Session, *, user_id: UUID, election_id: UUID) -> MatchSummary:
     get_election_access(session, user_id=user_id, election_id=election_id)
-    count_rows = session.execute(
+    status_counts = session.execute(
         select_matches(user_id=user_id, election_id=election_id)
         .with_only_columns(ContactMatch.status, func.count())
         .group_by(ContactMatch.status)
     )
-    counts_by_status = Counter({status: match_count for status, match_count in count_rows})
+    counts_by_status = Counter(dict(status_counts.all()))
     voter_exists = exists().where(Voter.election_id == election_id)
     has_voters, has_phone_numbers = session.execute(
         select(voter_exists, voter_exists.where(Voter.phone_hash.is_not(None)))

@@ -15,71 +15,70 @@ import SyncNotice from "./SyncNotice";
 const ElectionMatches = ({ campaign, election, headerProps, status, onSelectStatus }) => {
     const sync = useContactSync(election);
     const summaryQuery = useSavedQuery(api.endpoints.getMatchSummary, { electionId: election.id });
-    const isClosed = election.status === "closed";
-    const hasNoMatches = Boolean(summaryQuery.data) && countMatches(summaryQuery.data) === 0;
+    const summary = summaryQuery.data;
 
-    if (hasNoMatches && !sync.result && !isClosed) {
-        return <SyncIntro header={<ElectionHeader {...headerProps} />} sync={sync} />;
-    }
-
-    // A summary from before the sync would report "No matches found" until its refetch completes.
-    const isSummaryOutdated =
-        hasNoMatches &&
-        summaryQuery.isFetching &&
-        summaryQuery.fulfilledTimeStamp <= Date.parse(sync.result?.syncedAt);
-
-    const header = (
-        <ElectionHeader
-            {...headerProps}
-            subtitle={
-                sync.result &&
-                joinDetails([
-                    campaign.elections.length > 1 && election.name,
-                    describeSyncResult(sync.result, campaign.timeZone),
-                ])
-            }
-            actions={
-                <>
-                    {isClosed ? null : (
-                        <HeaderAction
-                            icon="sync"
-                            label="Sync contacts"
-                            disabled={sync.isRunning}
-                            onPress={sync.startSync}
-                        />
-                    )}
-                    <SyncMenu sync={sync} />
-                </>
-            }
-        />
-    );
-
-    return (
-        <Screen header={header} isScrollable={false}>
-            {isClosed ? (
-                <ClosedElectionNotice electionId={election.id} />
-            ) : (
-                <SyncNotice sync={sync} />
-            )}
-            {isSummaryOutdated ? (
-                <SkeletonCards />
-            ) : (
+    if (!summary) {
+        return (
+            <Screen header={<ElectionHeader {...headerProps} />} isScrollable={false}>
                 <QueryContent
                     query={summaryQuery}
                     errorTitle="Couldn't load matches"
                     skeleton={<SkeletonCards />}
-                >
-                    {(summary) => (
-                        <MatchReview
-                            electionId={election.id}
-                            status={status}
-                            onSelectStatus={onSelectStatus}
-                            summary={summary}
-                            onRefreshSummary={summaryQuery.refetch}
-                            sync={sync}
-                        />
-                    )}
-                </QueryContent>
+                />
+            </Screen>
+        );
+    }
+
+    const isClosed = election.status === "closed";
+    const hasMatches = countMatches(summary) > 0;
+    const menu = <SyncMenu sync={sync} />;
+
+    if (!hasMatches && !sync.result && !isClosed) {
+        const introHeader = <ElectionHeader {...headerProps} actions={sync.isEnabled && menu} />;
+        return <SyncIntro header={introHeader} sync={sync} />;
+    }
+
+    // A summary from before the sync would report "No matches found" until its refetch completes.
+    const isSummaryOutdated =
+        !hasMatches &&
+        summaryQuery.isFetching &&
+        summaryQuery.fulfilledTimeStamp <= Date.parse(sync.result?.syncedAt);
+    const subtitle = joinDetails([
+        (campaign.elections.length > 1 || !sync.result) && election.name,
+        sync.result && describeSyncResult(sync.result, campaign.timeZone),
+    ]);
+    const actions = (
+        <>
+            {isClosed ? null : (
+                <HeaderAction
+                    icon="sync"
+                    label="Sync contacts"
+                    disabled={sync.isRunning}
+                    onPress={sync.startSync}
+                />
+            )}
+            {menu}
+        </>
+    );
+
+    return (
+        <Screen
+            header={<ElectionHeader {...headerProps} subtitle={subtitle} actions={actions} />}
+            isScrollable={false}
+        >
+            <ClosedElectionNotice electionId={election.id} />
+            {isClosed ? null : <SyncNotice sync={sync} />}
+            {isSummaryOutdated ? (
+                <SkeletonCards />
+            ) : (
+                <MatchReview
+                    electionId={election.id}
+                    status={status}
+                    onSelectStatus={onSelectStatus}
+                    summary={summary}
+                    onRefreshSummary={summaryQuery.refetch}
+                    sync={sync}
+                />
             )}
         </Screen>
     );

@@ -8,6 +8,7 @@ import { findBestContact, getVoterStatusBadge } from "../../utils/matches";
 import MatchedContact from "./MatchedContact";
 import MatchedVoter from "./MatchedVoter";
 import SwipeToReview from "./SwipeToReview";
+import UnpairedVoter from "./UnpairedVoter";
 
 /**
  * A contact and a voter with the same phone number, and the actions of the match's status.
@@ -23,12 +24,19 @@ const MatchCard = ({ match, contacts }) => {
     const isEditable = !isElectionClosed(match.voter.electionId);
     const canReview = isEditable && match.status === "suggested";
     const canRestore = isEditable && match.status === "dismissed";
+    const contact = findBestContact(match.voter, contacts);
     const statusBadge = getVoterStatusBadge(match, user.id);
 
     const card = (
         <SurfaceCard style={styles.card}>
-            <MatchedContact contact={findBestContact(match.voter, contacts)} />
-            <MatchedVoter voter={match.voter} onPress={openVoter} />
+            {contact ? (
+                <>
+                    <MatchedContact contact={contact} />
+                    <MatchedVoter voter={match.voter} onPress={openVoter} />
+                </>
+            ) : (
+                <UnpairedVoter voter={match.voter} onPress={openVoter} />
+            )}
             {statusBadge ? <StatusBadge {...statusBadge} /> : null}
             {canReview ? (
                 <View style={styles.buttons}>

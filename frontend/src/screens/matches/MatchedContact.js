@@ -1,24 +1,12 @@
 import { useWindowDimensions } from "react-native";
-import { IconCircle, InitialsAvatar, ListRow, StatusBadge } from "../../components";
+import { InitialsAvatar, ListRow, StatusBadge } from "../../components";
 import { NARROW_WINDOW_WIDTH } from "../../theme";
 import { MATCH_CONFIDENCE_OPTIONS } from "../../utils/matches";
 import { findOption } from "../../utils/options";
 
-/** The contact's half of a match card. `contact` is null if this device stores none for it. */
+/** The contact's half of a match card. */
 const MatchedContact = ({ contact }) => {
     const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
-
-    if (!contact) {
-        return (
-            <ListRow
-                title="From an earlier sync"
-                subtitle="No contact name on this phone"
-                leading={<IconCircle icon="account-outline" tone="neutral" />}
-                isPadded={false}
-            />
-        );
-    }
-
     const { label, tone } = findOption(MATCH_CONFIDENCE_OPTIONS, contact.confidence);
     const badge = <StatusBadge label={label} tone={tone} />;
 

@@ -1,4 +1,4 @@
-import { NoticeBanner } from "../../components";
+import { NoticeBanner, SurfaceCard } from "../../components";
 import SyncProgress from "./SyncProgress";
 
 const getNoticeProps = (sync) => {
@@ -15,7 +15,7 @@ const getNoticeProps = (sync) => {
         return {
             tone: "primary",
             icon: "cellphone-lock",
-            message: "Sync on this phone to see which contact each voter is.",
+            message: "Sync to see your contacts' names beside these voters.",
             actionLabel: "Sync",
             onPressAction: sync.startSync,
         };
@@ -33,7 +33,7 @@ const getNoticeProps = (sync) => {
         return {
             tone: "primary",
             icon: "account-filter-outline",
-            message: "Only the contacts you shared were checked.",
+            message: "Only shared contacts were checked.",
             actionLabel: "Add contacts",
             onPressAction: sync.shareMoreContacts,
         };
@@ -44,7 +44,11 @@ const getNoticeProps = (sync) => {
 /** Renders the progress of a running sync, or the reason why matches may be missing. */
 const SyncNotice = ({ sync }) => {
     if (sync.isRunning) {
-        return <SyncProgress />;
+        return (
+            <SurfaceCard>
+                <SyncProgress />
+            </SurfaceCard>
+        );
     }
     const noticeProps = getNoticeProps(sync);
     return noticeProps ? <NoticeBanner {...noticeProps} /> : null;

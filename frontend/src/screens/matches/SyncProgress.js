@@ -1,20 +1,20 @@
 import { Text } from "react-native-paper";
 import { useSelector } from "react-redux";
-import { ProgressMeter, SurfaceCard } from "../../components";
+import { ProgressMeter } from "../../components";
 import {
     selectReadContactCount,
     selectTotalContactCount,
 } from "../../store/contactSync/progressSlice";
 import { formatCount } from "../../utils/text";
 
-/** The progress of the running contact sync. */
+/** The progress of the running contact sync. The parent sets the gap between its two lines. */
 const SyncProgress = () => {
     const readCount = useSelector(selectReadContactCount);
     const totalCount = useSelector(selectTotalContactCount);
     const isReadComplete = readCount > 0 && readCount >= totalCount;
 
     return (
-        <SurfaceCard>
+        <>
             <Text role="status" aria-live="polite" variant="titleMedium">
                 {isReadComplete ? "Checking the voter list…" : "Reading your contacts…"}
             </Text>
@@ -28,7 +28,7 @@ const SyncProgress = () => {
                 }
                 accessibilityLabel="Contacts read"
             />
-        </SurfaceCard>
+        </>
     );
 };
 
