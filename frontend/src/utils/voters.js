@@ -16,7 +16,8 @@ export const SUPPORT_LEVEL_OPTIONS = [
 
 export const SUPPORTER_LEVELS = [4, 5];
 
-const WORD = /[^\s\-'’.,/()#]+/g;
+// An apostrophe starts a new word ("O'Neil") unless it is possessive ("John's").
+const WORD = /[^\s\-'’.,/()#]+(?:['’]S\b)?/g;
 // Name suffixes, compass points and "PO Box" stay in capitals, as do units such as "4B".
 const UPPERCASE_NAME_WORD = /^(II|III|IV)$/;
 const UPPERCASE_ADDRESS_WORD = /^([NS][EW]|PO|US)$|\d/;

@@ -38,13 +38,14 @@ const ContactButton = ({ voter, label, requiresClaim, onPress, ...buttonProps })
     );
 };
 
-/** Call, Text and Release, under the reason why the voter must not be contacted, if there is one. */
+/** Call, Text, and Release or Claim, under any reason why the voter must not be contacted. */
 const VoterActions = ({ voter, taskId }) => {
     const { user, isManager, isElectionClosed } = useCampaign();
     const { restrictionMessage, isPhoneUsable, startCall, startText } = useVoterContact(voter, {
         taskId,
     });
     const [releaseClaim, isReleasing] = useClaimRelease(voter);
+    const [claimVoter, isClaiming] = useClaim(voter);
 
     const isClaimed = Boolean(voter.claimedBy);
     const requiresClaim = !canLogOutreach(voter, user.id);
@@ -85,6 +86,16 @@ const VoterActions = ({ voter, taskId }) => {
                             onPress={releaseClaim}
                         >
                             Release
+                        </ActionButton>
+                    ) : null}
+                    {!isClaimed && voter.assignedTaskId ? (
+                        <ActionButton
+                            variant="outlined"
+                            isCompact
+                            isLoading={isClaiming}
+                            onPress={claimVoter}
+                        >
+                            Claim
                         </ActionButton>
                     ) : null}
                 </ButtonRow>
