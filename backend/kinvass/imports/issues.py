@@ -16,16 +16,16 @@ WARNING_REASONS = {
 class IssueLog:
     def __init__(self) -> None:
         self._values_by_reason: dict[IssueReason, dict[int, str]] = defaultdict(dict)
-        self._skipped_row_numbers: set[int] = set()
+        self.skipped_row_numbers: set[int] = set()
 
     @property
     def skipped_count(self) -> int:
-        return len(self._skipped_row_numbers)
+        return len(self.skipped_row_numbers)
 
     def add_issue(self, reason: IssueReason, row_number: int, value: str) -> None:
         self._values_by_reason[reason][row_number] = value[:MAX_LISTED_VALUE_LENGTH]
         if reason not in WARNING_REASONS:
-            self._skipped_row_numbers.add(row_number)
+            self.skipped_row_numbers.add(row_number)
 
     def list_issues(self) -> list[ImportIssue]:
         issues = [self._build_issue(reason) for reason in IssueReason]
@@ -35,7 +35,7 @@ class IssueLog:
         values = self._values_by_reason[reason]
         is_skipped = reason not in WARNING_REASONS
         # A warning says that the voter was imported, so it must not list a skipped row.
-        row_numbers = sorted(values if is_skipped else values.keys() - self._skipped_row_numbers)
+        row_numbers = sorted(values if is_skipped else values.keys() - self.skipped_row_numbers)
         return ImportIssue(
             reason=reason,
             is_skipped=is_skipped,

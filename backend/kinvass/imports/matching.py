@@ -16,6 +16,8 @@ def match_rows(
     rows: list[VoterRow], stored_voters: list[StoredVoter], issue_log: IssueLog
 ) -> dict[str, RowMatch]:
     """Return, by person key, each row to import and its stored voter. Report the other rows."""
+    if not stored_voters:
+        return {row.person_key: (row, None) for row in rows}
     matches: dict[str, RowMatch] = {}
     for row, voter in _generate_matches(rows, stored_voters, issue_log):
         person_key = voter.person_key if voter else row.person_key
@@ -29,38 +31,37 @@ def match_rows(
 def _generate_matches(
     rows: list[VoterRow], stored_voters: list[StoredVoter], issue_log: IssueLog
 ) -> Iterator[RowMatch]:
-    voters_by_key = {voter.person_key: voter for voter in stored_voters}
-    voters_by_external_id = {
-        voter.fields.external_id: voter
-        for voter in sorted(stored_voters, key=lambda voter: voter.is_in_election)
-        if voter.fields.external_id
-    }
+    # This election's voters come last, so they replace those of other elections in each index.
+    sorted_voters = sorted(stored_voters, key=lambda voter: voter.is_in_election)
+    voters_by_key = {voter.person_key: voter for voter in sorted_voters}
+    keys_by_external_id = {voter.fields.external_id: voter.person_key for voter in sorted_voters}
+    keys_by_external_id.pop(None, None)
+
     unmatched_rows = []
     for row in rows:
-        external_id = row.fields.external_id or ""
-        voter = voters_by_external_id.get(external_id) or voters_by_key.get(row.person_key)
+        external_id = row.fields.external_id
+        voter = voters_by_key.get(keys_by_external_id.get(external_id, row.person_key))
         if voter is None:
             unmatched_rows.append(row)
         elif external_id and _is_other_person(row.fields, voter.fields):
             issue_log.add_issue(IssueReason.ID_CONFLICT, row.number, external_id)
         else:
             yield row, voter
-    if unmatched_rows:
-        yield from _generate_name_matches(unmatched_rows, stored_voters, issue_log)
+    if not unmatched_rows:
+        return
+
+    voters_by_name_key = defaultdict(set)
+    for voter in stored_voters:
+        name_key = voter.fields.build_key(external_id=None)
+        voters_by_name_key[name_key].add(voters_by_key[voter.person_key])
+    yield from _generate_name_matches(unmatched_rows, voters_by_name_key, issue_log)
 
 
 def _generate_name_matches(
-    rows: list[VoterRow], stored_voters: list[StoredVoter], issue_log: IssueLog
+    rows: list[VoterRow], voters_by_name_key: dict[str, set[StoredVoter]], issue_log: IssueLog
 ) -> Iterator[RowMatch]:
-    if not stored_voters:
-        yield from ((row, None) for row in rows)
-        return
-    voters_by_name_key = defaultdict(list)
-    for voter in stored_voters:
-        voters_by_name_key[voter.fields.build_key(external_id=None)].append(voter)
-
     for row in rows:
-        same_name_voters = voters_by_name_key[row.fields.build_key(external_id=None)]
+        same_name_voters = voters_by_name_key.get(row.fields.build_key(external_id=None), set())
         candidates = [voter for voter in same_name_voters if _has_compatible_id(row, voter)]
         candidates = [voter for voter in candidates if voter.is_in_election] or candidates
         if len(candidates) == 1:

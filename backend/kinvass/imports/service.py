@@ -19,13 +19,13 @@ from kinvass.elections.models import Election
 from kinvass.events.publisher import publish_campaign_event
 from kinvass.events.schemas import EventTopic
 from kinvass.imports.bulk_writes import insert_voters, update_voters
-from kinvass.imports.csv_rows import read_rows
+from kinvass.imports.csv_table import read_table
 from kinvass.imports.issues import IssueLog
 from kinvass.imports.matching import RowMatch, match_rows
 from kinvass.imports.schemas import ImportOptions, ImportResponse
 from kinvass.imports.statistics import LARGE_IMPORT_ROW_COUNT, analyze_election_sizes
 from kinvass.imports.stored_voters import StoredVoter, load_stored_voters
-from kinvass.imports.voter_rows import VoterFields, VoterRowParser
+from kinvass.imports.voter_rows import VoterFields, parse_voter_rows
 from kinvass.restrictions.models import DoNotContact, WrongNumber
 
 
@@ -43,9 +43,9 @@ def import_voters(
     campaign = get_import_access(session, user_id=user_id, election_id=election_id).campaign
     issue_log = IssueLog()
     column_indexes = options.column_mapping.list_column_indexes()
-    parser = VoterRowParser(options=options, region_code=campaign.region_code, issue_log=issue_log)
-    rows = parser.parse_rows(
-        read_rows(file, layout=options, column_indexes=column_indexes, issue_log=issue_log)
+    table = read_table(file, layout=options, column_indexes=column_indexes, issue_log=issue_log)
+    rows = parse_voter_rows(
+        table, options=options, region_code=campaign.region_code, issue_log=issue_log
     )
 
     election = lock_bulk_access(session, user_id=user_id, election_id=election_id).election

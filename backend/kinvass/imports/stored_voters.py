@@ -43,7 +43,7 @@ def match_any_text(
 def load_stored_voters(
     session: Session, *, election: Election, rows: list[VoterRow]
 ) -> list[StoredVoter]:
-    """Return one voter per person whom `rows` can match, from `election` if the person is in it."""
+    """Return the voters, of any election of the campaign, whom one of `rows` can describe."""
     election_ids = session.scalars(
         select(Election.id).where(Election.campaign_id == election.campaign_id)
     ).all()
@@ -51,34 +51,25 @@ def load_stored_voters(
     if not session.scalar(select(exists().where(is_in_campaign))):
         return []
 
-    voters_by_key: dict[str, StoredVoter] = {}
-
-    def load_voters(*conditions: ColumnElement[bool]) -> None:
-        for voter in _fetch_voters(session, _select_voters(election.id).where(*conditions)):
-            if voter.is_in_election or voter.person_key not in voters_by_key:
-                voters_by_key[voter.person_key] = voter
-
-    load_voters(
-        Voter.election_id == election.id,
-        match_any_text(Voter.person_key, [row.person_key for row in rows]),
-    )
-    unmatched_rows = [row for row in rows if row.person_key not in voters_by_key]
+    voters = _fetch_voters(session, _select_by_key(election.id, [row.person_key for row in rows]))
+    matched_keys = {voter.person_key for voter in voters}
+    unmatched_rows = [row for row in rows if row.person_key not in matched_keys]
     if unmatched_rows:
-        load_voters(is_in_campaign, _build_candidate_condition(unmatched_rows))
+        is_candidate = _build_candidate_condition(unmatched_rows)
+        statement = _select_voters(election.id).where(is_in_campaign, is_candidate).distinct()
+        voters += _fetch_voters(session, statement)
     # A person who was found in another election can be in this one under an edited name.
-    other_keys = [key for key, voter in voters_by_key.items() if not voter.is_in_election]
+    other_keys = {voter.person_key for voter in voters if not voter.is_in_election}
     if other_keys:
-        load_voters(Voter.election_id == election.id, match_any_text(Voter.person_key, other_keys))
-    return list(voters_by_key.values())
+        voters += _fetch_voters(session, _select_by_key(election.id, other_keys))
+    return voters
 
 
 def lock_stored_voters(
     session: Session, *, election_id: UUID, person_keys: Iterable[str]
 ) -> list[StoredVoter]:
-    statement = _select_voters(election_id).where(
-        Voter.election_id == election_id, match_any_text(Voter.person_key, person_keys)
-    )
-    return _fetch_voters(session, statement.order_by(Voter.id).with_for_update(key_share=True))
+    statement = _select_by_key(election_id, person_keys).order_by(Voter.id)
+    return _fetch_voters(session, statement.with_for_update(key_share=True))
 
 
 def _build_candidate_condition(rows: list[VoterRow]) -> ColumnElement[bool]:
@@ -94,6 +85,12 @@ def _select_voters(election_id: UUID) -> Select[*tuple[Any, ...]]:
     field_columns = [getattr(Voter, name) for name in VoterFields._fields]
     return select(
         Voter.person_key, Voter.election_id == election_id, Voter.support_level, *field_columns
+    )
+
+
+def _select_by_key(election_id: UUID, person_keys: Iterable[str]) -> Select[*tuple[Any, ...]]:
+    return _select_voters(election_id).where(
+        Voter.election_id == election_id, match_any_text(Voter.person_key, person_keys)
     )
 
 

@@ -1,11 +1,15 @@
-"""Interpretation of single cells."""
+"""Interpretation of the cells of a CsvTable."""
 
 import re
+from collections.abc import Callable
+from typing import TypeVar
 
 from kinvass.imports.csv_records import InvalidFileError
-from kinvass.imports.csv_rows import CsvRow
+from kinvass.imports.csv_table import CsvTable
 from kinvass.restrictions.models import DoNotContactReason
 from kinvass.voters.identity import normalize_text
+
+Value = TypeVar("Value")
 
 SUPPORT_LEVEL_LABELS = {
     1: "Strong oppose",
@@ -33,25 +37,63 @@ DO_NOT_CONTACT_VALUES: dict[str, DoNotContactReason | None] = {
 NAME_PLACEHOLDERS = frozenset(["N/A", "n/a", "#N/A", "NaN", "null", "\\N", "-", "--", "?"])
 PLACEHOLDERS = NAME_PLACEHOLDERS | {"NULL", "Null", "NA", "nan", "None", "none", "NONE"}
 ROUNDED_NUMBER = re.compile(r"\d([.,]\d+)?[eE]\+\d+")
-DECIMAL_INTEGER = re.compile(r"\d+\.0")
+# "48213.0" or "48,213"
+FORMATTED_INTEGER = re.compile(r"\d+\.0+|\d{1,3}(,\d{3})+(\.0+)?")
 
 
-def read_text(
-    row: CsvRow, column_indexes: list[int], placeholders: frozenset[str] = PLACEHOLDERS
-) -> str:
-    if not column_indexes:
-        return ""
-    return " ".join([text for text in row.list_values(column_indexes) if text not in placeholders])
+def read_texts(
+    table: CsvTable, column_indexes: list[int], placeholders: frozenset[str] = PLACEHOLDERS
+) -> list[str]:
+    """Return, for each row, its values at `column_indexes` joined by spaces."""
+    columns = [
+        ["" if cell in placeholders else cell for cell in column]
+        for column in table.get_columns(column_indexes)
+    ]
+    if len(columns) > 1:
+        return [" ".join(filter(None, cells)) for cells in zip(*columns, strict=True)]
+    return columns[0] if columns else [""] * len(table.row_numbers)
 
 
-def read_external_id(row: CsvRow, column_indexes: list[int]) -> str:
-    external_id = read_text(row, column_indexes)
-    if ROUNDED_NUMBER.fullmatch(external_id):
-        raise InvalidFileError(
-            f"A spreadsheet has rounded the voter ID in row {row.number:,} to {external_id[:20]}. "
-            "Use the original file, or format that column as text before you save it."
-        )
-    return external_id.removesuffix(".0") if DECIMAL_INTEGER.fullmatch(external_id) else external_id
+def read_first_usable_values(
+    table: CsvTable,
+    column_indexes: list[int],
+    parse_cell: Callable[[int, str], Value | None],
+    report_cell: Callable[[int, str], None],
+) -> list[Value | None]:
+    """Return, for each row, the first result of `parse_cell(row_index, cell)` that is not None.
+
+    A row with only unusable cells is passed to `report_cell(row_number, cell)`.
+    """
+    values: list[Value | None] = [None] * len(table.row_numbers)
+    unusable_cells: dict[int, str] = {}
+    for column in table.get_columns(column_indexes):
+        for row_index, cell in enumerate(column):
+            if cell and values[row_index] is None:
+                values[row_index] = parse_cell(row_index, cell)
+                if values[row_index] is None:
+                    unusable_cells.setdefault(row_index, cell)
+    for row_index, cell in unusable_cells.items():
+        if values[row_index] is None:
+            report_cell(table.row_numbers[row_index], cell)
+    return values
+
+
+def read_external_ids(table: CsvTable, column_indexes: list[int]) -> list[str]:
+    external_ids = read_texts(table, column_indexes)
+    for row_number, external_id in zip(table.row_numbers, external_ids, strict=True):
+        if "+" in external_id and ROUNDED_NUMBER.fullmatch(external_id):
+            raise InvalidFileError(
+                f"A spreadsheet has rounded the voter ID in row {row_number:,} to "
+                f"{external_id[:20]}. Use the original file, or format that column as text."
+            )
+    return [remove_number_format(external_id) for external_id in external_ids]
+
+
+def remove_number_format(text: str) -> str:
+    """Undo the formatting that a spreadsheet applies when it takes digits for an amount."""
+    if ("," in text or "." in text) and FORMATTED_INTEGER.fullmatch(text):
+        return text.partition(".")[0].replace(",", "")
+    return text
 
 
 def parse_support_level(text: str, *, is_scale_reversed: bool) -> int | None:

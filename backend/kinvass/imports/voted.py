@@ -10,12 +10,12 @@ from sqlalchemy.orm import Session
 from kinvass.access import lock_bulk_access
 from kinvass.events.publisher import publish_campaign_event
 from kinvass.events.schemas import EventTopic
-from kinvass.imports.csv_rows import read_rows
+from kinvass.imports.csv_table import read_table
 from kinvass.imports.issues import IssueLog
 from kinvass.imports.schemas import IssueReason, VotedImportOptions, VotedImportResponse
 from kinvass.imports.service import get_import_access
 from kinvass.imports.stored_voters import match_any_text
-from kinvass.imports.values import read_external_id
+from kinvass.imports.values import read_external_ids
 from kinvass.voters.models import Voter
 
 
@@ -30,8 +30,9 @@ def import_voted_file(
     get_import_access(session, user_id=user_id, election_id=election_id)
     issue_log = IssueLog()
     column_indexes = options.column_mapping.external_id
-    rows = read_rows(file, layout=options, column_indexes=column_indexes, issue_log=issue_log)
-    ids_by_row_number = {row.number: read_external_id(row, column_indexes) for row in rows}
+    table = read_table(file, layout=options, column_indexes=column_indexes, issue_log=issue_log)
+    listed_ids = read_external_ids(table, column_indexes)
+    ids_by_row_number = dict(zip(table.row_numbers, listed_ids, strict=True))
 
     access = lock_bulk_access(session, user_id=user_id, election_id=election_id)
     external_ids = _match_external_ids(session, election_id, ids_by_row_number, issue_log)

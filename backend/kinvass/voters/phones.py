@@ -11,10 +11,24 @@ DIGIT_RUN = re.compile(r"\+?\d+")
 SCIENTIFIC_NOTATION = re.compile(r"\d[eE]\+\d")
 NANP_COUNTRY_CODE = 1
 NANP_NUMBER_LENGTH = 10
+NANP_REGION_CODES = frozenset(phonenumbers.region_codes_for_country_code(NANP_COUNTRY_CODE))
+NANP_NUMBER = re.compile(r"(?:\+?1 ?)?\(?([2-9][0-9]{2})\)?[ .-]?([0-9]{3})[ .-]?([0-9]{4})")
 
 
 def normalize_phone(text: str, region_code: str) -> str | None:
     """Return the first number in `text` as E.164, or None if it is not a possible number."""
+    # The usual North American spellings need no metadata, and the library is 20 times slower.
+    if region_code in NANP_REGION_CODES and (match := NANP_NUMBER.fullmatch(text)):
+        national_number = "".join(match.groups())
+        return None if _is_repeated_digit(national_number) else f"+1{national_number}"
+    return _normalize_with_metadata(text, region_code)
+
+
+def hash_phone(phone_e164: str) -> bytes:
+    return hashlib.sha256(phone_e164.encode()).digest()
+
+
+def _normalize_with_metadata(text: str, region_code: str) -> str | None:
     compact_text = SEPARATORS.sub("", SPREADSHEET_DECIMAL_SUFFIX.sub(r"\1", text))
     digit_run = DIGIT_RUN.search(compact_text)
     if digit_run is None or SCIENTIFIC_NOTATION.search(compact_text):
@@ -29,12 +43,12 @@ def normalize_phone(text: str, region_code: str) -> str | None:
     if possibility != phonenumbers.ValidationResult.IS_POSSIBLE:
         return None
     national_number = phonenumbers.national_significant_number(number)
-    if len(set(national_number)) == 1:
+    if _is_repeated_digit(national_number):
         return None
     if number.country_code == NANP_COUNTRY_CODE and len(national_number) != NANP_NUMBER_LENGTH:
         return None
     return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
 
 
-def hash_phone(phone_e164: str) -> bytes:
-    return hashlib.sha256(phone_e164.encode()).digest()
+def _is_repeated_digit(national_number: str) -> bool:
+    return not national_number.strip(national_number[0])
