@@ -4,7 +4,7 @@ import pytest
 from passlib.hash import bcrypt
 
 from kinvass.accounts.models import User
-from tests.support.builders import PASSWORD
+from tests.support.builders import PASSWORD, PASSWORD_HASH
 from tests.support.concurrency import run_concurrently
 
 
@@ -39,6 +39,16 @@ def test_concurrent_sign_ups_with_one_email_create_one_account(client, body):
     responses = run_concurrently([lambda: client.post("/auth/signup", json=body)] * 3)
 
     assert sorted(response.status_code for response in responses) == [201, 409, 409]
+
+
+def test_200_sign_ups_from_one_client_address_succeed(client, body, monkeypatch):
+    # 200 bcrypt hashes at the production cost would take a minute.
+    monkeypatch.setattr("kinvass.accounts.service.hash_password", lambda _: PASSWORD_HASH)
+    emails = [f"{uuid4().hex}@example.org" for _ in range(200)]
+
+    responses = [client.post("/auth/signup", json=body | {"email": email}) for email in emails]
+
+    assert {response.status_code for response in responses} == {201}
 
 
 @pytest.mark.parametrize("password", ["a" * 8, "a" * 72, "é" * 36])

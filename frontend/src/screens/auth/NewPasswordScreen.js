@@ -35,7 +35,7 @@ const NewPasswordScreen = ({ route }) => {
             <AuthHeading
                 graphic={<IconCircle icon="email-outline" size={64} />}
                 title="Check your e-mail"
-                message={`If ${email} has an account, we sent it a code.`}
+                message={`If ${email} has an account, a code is on its way. Check your spam folder too.`}
             />
             <FormTextField
                 control={control}

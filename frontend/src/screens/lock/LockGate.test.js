@@ -2,6 +2,7 @@ import { buildUser } from "@kinvass/dev/testing/builders";
 import { pressButton, typeText } from "@kinvass/dev/testing/interactions";
 import { advanceTime, createTestDevice } from "@kinvass/dev/testing/testDevice";
 import { act, screen } from "@testing-library/react-native";
+import { BackHandler } from "react-native";
 import { writeStoredSession } from "../../store/session/storage";
 
 const MINUTE_MS = 60_000;
@@ -128,6 +129,18 @@ describe("after time in the background", () => {
 
         expect(screen.getByText("Sign out?", INCLUDING_HIDDEN)).toBeOnTheScreen();
         expect(screen.queryByText("Sign out?")).toBeNull();
+    });
+
+    test("does not pass Android's back button to the hidden screens", async () => {
+        const services = await launchAndUnlock("Settings");
+        const addEventListener = jest.spyOn(BackHandler, "addEventListener");
+        const exitApp = jest.spyOn(BackHandler, "exitApp").mockReturnValue();
+        await runInBackground(services, 6 * MINUTE_MS);
+
+        const [, newestListener] = addEventListener.mock.lastCall;
+
+        expect(newestListener()).toBe(true);
+        expect(exitApp).toHaveBeenCalledTimes(1);
     });
 
     test("keeps unsaved input", async () => {

@@ -8,7 +8,8 @@ import { signOut } from "../../store/session/thunks";
 
 const SIGN_OUT_DIALOG = {
     title: "Sign out?",
-    message: "The voters and tasks saved on this phone will be erased until you sign in again.",
+    message:
+        "Saved voters and tasks are removed from this phone. You'll need a connection to sign in again.",
     confirmLabel: "Sign out",
 };
 const UNSENT_ENTRY_CONSEQUENCE =

@@ -43,8 +43,8 @@ const SoleManagerNotice = ({ campaigns }) => (
                 Promote another manager first
             </Text>
             <SecondaryText style={styles.text}>
-                Every campaign needs a manager. Before you delete your account, hand yours over or
-                delete it.
+                A campaign always needs a manager. Promote a member or delete the campaign, then
+                come back here.
             </SecondaryText>
         </View>
         {campaigns.map((campaign) => (

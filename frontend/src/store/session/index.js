@@ -6,7 +6,7 @@ import { appForegrounded, connectionRestored } from "../device/slice";
 import { flushRevocations } from "./revocations";
 import {
     selectToken,
-    selectUserId,
+    selectUser,
     sessionEnded,
     sessionSlice,
     sessionStarted,
@@ -40,7 +40,8 @@ const registerListeners = (startListening) => {
     startListening({
         matcher: isAnyOf(getAccount.matchFulfilled, updateAccount.matchFulfilled),
         effect: async ({ payload: user }, { dispatch, getState }) => {
-            if (user.id === selectUserId(getState())) {
+            const currentUser = selectUser(getState());
+            if (user.id === currentUser?.id && user.displayName !== currentUser.displayName) {
                 dispatch(userUpdated(user));
                 await dispatch(saveSession());
             }

@@ -13,8 +13,7 @@ export const sessionSlice = createSlice({
         /** Dispatched after a sign-out or a revocation, and at launch if no session is stored. */
         sessionEnded: () => ({ isRestored: true, token: null, user: null }),
         userUpdated: (state, { payload: user }) => {
-            // Assigning field by field keeps the reference when nothing has changed.
-            Object.assign(state.user, user);
+            state.user = user;
         },
     },
     selectors: {
