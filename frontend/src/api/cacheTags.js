@@ -2,13 +2,13 @@
 const DEPENDENT_TAGS = {
     accounts: ["members"],
     campaigns: ["dashboard", "notifications", "reminders"],
-    elections: ["campaigns", "dashboard", "reminders", "tasks", "voters"],
+    elections: ["campaigns", "dashboard", "matches", "members", "reminders", "tasks", "voters"],
     imports: ["campaigns", "dashboard", "matches", "tasks", "voters"],
-    matches: ["dashboard", "voters"],
+    matches: ["dashboard", "members", "voters"],
     members: ["campaigns", "dashboard", "outreach", "tasks", "voters"],
     notifications: ["reminders"],
-    outreach: ["dashboard", "members", "tasks", "voters"],
-    tasks: ["dashboard", "reminders"],
+    outreach: ["dashboard", "matches", "members", "tasks", "voters"],
+    tasks: ["dashboard", "members", "reminders", "voters"],
     voters: ["dashboard", "matches", "members", "tasks"],
 };
 
