@@ -100,8 +100,9 @@ class TaskVoter(Base):
     voter_id: Mapped[UUID] = mapped_column(
         ForeignKey(Voter.id, ondelete="CASCADE"), primary_key=True, index=True
     )
-    # Null when the voter is on the list of every assignee.
-    assignee_id: Mapped[UUID | None] = mapped_column(ForeignKey(User.id, ondelete="SET NULL"))
+    # Null when the voter is on the list of every assignee. It is not a foreign key, because
+    # deleting an account must neither delete the row nor set this to null.
+    assignee_id: Mapped[UUID | None]
     sort_index: Mapped[int]
     # Voters of one task with equal `door_index` live at the same address.
     door_index: Mapped[int]

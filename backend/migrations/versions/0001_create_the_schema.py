@@ -530,12 +530,6 @@ def upgrade() -> None:
             nullable=True,
         ),
         sa.ForeignKeyConstraint(
-            ["assignee_id"],
-            ["users.id"],
-            name=op.f("fk_task_voters_assignee_id"),
-            ondelete="SET NULL",
-        ),
-        sa.ForeignKeyConstraint(
             ["task_id"], ["tasks.id"], name=op.f("fk_task_voters_task_id"), ondelete="CASCADE"
         ),
         sa.ForeignKeyConstraint(
