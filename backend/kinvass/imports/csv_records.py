@@ -64,7 +64,7 @@ def parse_records(text: str, delimiter: str) -> Iterator[list[str]]:
 
 
 def _parse_line_with_stray_quotes(record_text: str, delimiter: str, row_number: int) -> list[str]:
-    """Accept a value such as `"Bud" Baines`, unless a quote is still open at the end of the line."""
+    """Accept a value such as `"Bud" Baines`, unless the line ends inside a quoted value."""
     first_line, *other_lines = re.split(r"[\r\n]+", record_text.rstrip("\r\n"))
     [cells] = csv.reader([f"{first_line}\n"], delimiter=delimiter, skipinitialspace=True)
     if other_lines or cells[-1].endswith("\n"):

@@ -20,18 +20,18 @@ class ColumnMapping(RequestModel):
     their values in order.
     """
 
-    external_id: ColumnIndexes = []
-    first_name: ColumnIndexes = []
-    last_name: ColumnIndexes = []
-    full_name: ColumnIndexes = []
-    phone_area_code: ColumnIndexes = []
-    phone: ColumnIndexes = []
-    address_line: ColumnIndexes = []
-    city: ColumnIndexes = []
-    postal_code: ColumnIndexes = []
-    precinct: ColumnIndexes = []
-    support_level: ColumnIndexes = []
-    do_not_contact: ColumnIndexes = []
+    external_id: ColumnIndexes = Field(default=[])
+    first_name: ColumnIndexes = Field(default=[])
+    last_name: ColumnIndexes = Field(default=[])
+    full_name: ColumnIndexes = Field(default=[])
+    phone_area_code: ColumnIndexes = Field(default=[])
+    phone: ColumnIndexes = Field(default=[])
+    address_line: ColumnIndexes = Field(default=[])
+    city: ColumnIndexes = Field(default=[])
+    postal_code: ColumnIndexes = Field(default=[])
+    precinct: ColumnIndexes = Field(default=[])
+    support_level: ColumnIndexes = Field(default=[])
+    do_not_contact: ColumnIndexes = Field(default=[])
 
     def list_column_indexes(self) -> list[int]:
         return [index for _, column_indexes in self for index in column_indexes]

@@ -38,7 +38,7 @@ NAME_PLACEHOLDERS = frozenset(["N/A", "n/a", "#N/A", "NaN", "null", "\\N", "-", 
 PLACEHOLDERS = NAME_PLACEHOLDERS | {"NULL", "Null", "NA", "nan", "None", "none", "NONE"}
 ROUNDED_NUMBER = re.compile(r"\d([.,]\d+)?[eE]\+\d+")
 # "48213.0" or "48,213"
-FORMATTED_INTEGER = re.compile(r"\d+\.0+|\d{1,3}(,\d{3})+(\.0+)?")
+FORMATTED_INTEGER = re.compile(r"(0|[1-9]\d*)\.0+|\d{1,3}(,\d{3})+(\.0+)?")
 
 
 def read_texts(
@@ -46,7 +46,7 @@ def read_texts(
 ) -> list[str]:
     """Return, for each row, its values at `column_indexes` joined by spaces."""
     columns = [
-        ["" if cell in placeholders else cell for cell in column]
+        _remove_column_format(["" if cell in placeholders else cell for cell in column])
         for column in table.get_columns(column_indexes)
     ]
     if len(columns) > 1:
@@ -106,3 +106,11 @@ def parse_support_level(text: str, *, is_scale_reversed: bool) -> int | None:
     if match is None:
         return None
     return 6 - int(match[1]) if is_scale_reversed else int(match[1])
+
+
+def _remove_column_format(cells: list[str]) -> list[str]:
+    """Only a column of whole numbers changes: beside precinct "12.1", "12.0" is a name."""
+    other_cells = (cell for cell in cells if cell and not cell.isdigit())
+    if all(map(FORMATTED_INTEGER.fullmatch, other_cells)):
+        return [remove_number_format(cell) for cell in cells]
+    return cells

@@ -180,3 +180,12 @@ def test_number_format_is_removed_from_id_and_phone(team, line):
 
     [voter] = list_stored_voters(team)
     assert (voter.external_id, voter.phone_e164) == ("48213", "+12025550117")
+
+
+@pytest.mark.parametrize(
+    ("other_cell", "expected"), [('"1,204"', ["12", "1204"]), ("12.1", ["12.0", "12.1"])]
+)
+def test_number_format_is_removed_only_from_a_column_of_whole_numbers(team, other_cell, expected):
+    import_lines(team, "lastName,precinct", "Abbott,12.0", f"Baines,{other_cell}")
+
+    assert [voter.precinct for voter in list_stored_voters(team)] == expected

@@ -20,8 +20,8 @@ const PATTERNS_BY_FIELD = {
         /\b(registration|voter) (id|number)$/,
         /^((person|contact|record|unique|display|member) )?id( number)?$/,
     ],
-    firstName: [/\bfirst name$|\bname first$|^first$/],
-    lastName: [/\blast name$|\bname last$|^last$/],
+    firstName: [/^(?!.*\blast\b).*\b(first name|name first)$|^first$/],
+    lastName: [/^(?!.*\bfirst\b).*\b(last name|name last)$|^last$/],
     phoneAreaCode: [/\barea (code|cd)$/],
     city: [/\b(r|res\w*) city\b/, /\bcity( name| desc)?$/, /^municipality( name)?$/],
     postalCode: [/\bzip( zip)?( code| cd)?( 5)?$|\bpost code$/],
@@ -32,7 +32,11 @@ const PATTERNS_BY_FIELD = {
     ],
     supportLevel: [/^(level of )?support( level| rating)?$/],
 };
-const FULL_NAME_PATTERNS = [/\bfull name$/, /^((voter|contact|display) )?name$/];
+const FULL_NAME_PATTERNS = [
+    /\bfull name$/,
+    /^(?=.*\bfirst\b)(?=.*\blast\b).*\bname\b/,
+    /^((voter|contact|display) )?name$/,
+];
 const DO_NOT_CONTACT_PATTERN = /^(dnc|do ?not ?(contact|call)|opt(ed)? out)( reason| flag)?$/;
 
 const ADDRESS_LINE_PATTERNS = [

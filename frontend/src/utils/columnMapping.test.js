@@ -105,6 +105,7 @@ test.each([
     ["postalCode", "RZIP4,RZIP5", "RZIP5"],
     ["postalCode", "mail_zipcode,Zip/Postal Code", "Zip/Postal Code"],
     ["postalCode", "Postcode", "Postcode"],
+    ["fullName", "First and last name", "First and last name"],
     ["fullName", "Precinct Name,Voter Name", "Voter Name"],
     ["supportLevel", "inferred_support_level,support_probability_score", undefined],
     ["doNotContact", "do_not_call,DoNotContact", "do_not_call+DoNotContact"],

@@ -38,7 +38,8 @@ const styles = StyleSheet.create({
         flexDirection: "row",
         maxWidth: "100%",
         minHeight: 36,
-        paddingLeft: spacing.sm,
+        paddingLeft: spacing.md,
+        paddingRight: spacing.xs,
     },
     value: { flexShrink: 1, minWidth: 0 },
 });
