@@ -26,7 +26,7 @@ class VoterFilter(RequestModel):
     """The one filter of the list, dashboard tiles, task creation, bulk actions and export."""
 
     search: str = Field(default="", max_length=100)
-    precinct: list[str] = Field(default=[], max_length=1000)
+    precinct: list[FieldText] = Field(default=[], max_length=1000)
     support_level: list[Annotated[int, Field(ge=UNKNOWN_SUPPORT_LEVEL, le=5)]] = Field(
         default=[], max_length=6, description="0 matches voters without a support level."
     )

@@ -16,7 +16,9 @@ export const useVoter = (voterId) => {
 
     const voter = useMemo(() => {
         if (serverVoter) {
-            return applyQueuedEntries({ ...savedVoter, ...serverVoter }, entries);
+            // Only the saved copy reflects a housemate's queued request not to be contacted.
+            const phoneRestriction = serverVoter.phoneRestriction ?? savedVoter?.phoneRestriction;
+            return applyQueuedEntries({ ...savedVoter, ...serverVoter, phoneRestriction }, entries);
         }
         return savedVoter && { ...savedVoter, assignedTaskId: savedVoter.taskSlots[0]?.taskId };
     }, [serverVoter, savedVoter, entries]);

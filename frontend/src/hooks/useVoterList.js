@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useEffect, useMemo, useState } from "react";
 import { useSelector } from "react-redux";
 import { voterPagesEndpoint } from "../api/voterPages";
@@ -12,6 +13,22 @@ import { usePagedQuery } from "./usePagedQuery";
 
 // On a weak signal, the saved voters appear after this delay instead of after the request timeout.
 export const SLOW_RESPONSE_MS = 1500;
+export const MAX_RESPONSE_AGE_MS = 30_000;
+
+/** A volunteer receives no live event about other users' claims, so an old list is refetched. */
+const useRefetchOnReturn = (refetch, fulfilledTimeStamp) => {
+    const navigation = useNavigation();
+
+    useEffect(
+        () =>
+            navigation.addListener("focus", () => {
+                if (Date.now() - fulfilledTimeStamp > MAX_RESPONSE_AGE_MS) {
+                    refetch();
+                }
+            }),
+        [navigation, refetch, fulfilledTimeStamp],
+    );
+};
 
 /** Returns whether `isPending` has been true for SLOW_RESPONSE_MS. */
 const useIsOverdue = (isPending) => {
@@ -59,7 +76,10 @@ export const useVoterList = (voterFilter) => {
 
     const queryArg = { electionId: election.id, ...voterFilter };
     const query = usePagedQuery(voterPagesEndpoint, queryArg, { keepsPreviousData: true });
-    const hasResponse = Boolean(voterPagesEndpoint.useInfiniteQueryState(queryArg).currentData);
+    const { currentData, fulfilledTimeStamp } = voterPagesEndpoint.useInfiniteQueryState(queryArg);
+    useRefetchOnReturn(query.refetch, fulfilledTimeStamp);
+
+    const hasResponse = Boolean(currentData);
     const isResponseOverdue = useIsOverdue(!hasResponse);
     const savedPage = useSavedVoterPage(voterFilter, !isOnline || isResponseOverdue);
 

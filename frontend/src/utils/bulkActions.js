@@ -1,5 +1,5 @@
 import { formatCount, formatQuantity } from "./text";
-import { describeVoterFilter } from "./voterFilter";
+import { describeVoterFilter, isVoterFilterEmpty } from "./voterFilter";
 
 /** `formatQuestion` and `formatResult` take a quantity of `noun`, such as "12 voters". */
 export const BULK_ACTION_OPTIONS = [
@@ -66,10 +66,13 @@ const formatActionQuantity = ({ noun = "voter" }, count) => formatQuantity(count
 
 /** Returns the ConfirmDialog props that state how many voters `option` will change. */
 export const buildBulkConfirmation = (option, voterFilter, { matchedCount, affectedCount }) => {
-    const share = `${formatCount(affectedCount)} of ${formatCount(matchedCount)}`;
+    const share = `${formatCount(affectedCount)} of ${formatQuantity(matchedCount, "voter")}`;
+    const scope = isVoterFilterEmpty(voterFilter)
+        ? "the whole election"
+        : `this list (${describeVoterFilter(voterFilter)})`;
     return {
         title: option.formatQuestion(formatActionQuantity(option, affectedCount)),
-        message: `${describeVoterFilter(voterFilter)}: this applies to ${share}.\n\n${option.consequence}`,
+        message: `This applies to ${share} in ${scope}.\n\n${option.consequence}`,
         confirmLabel: option.label,
         isDestructive: option.isDestructive,
     };

@@ -16,7 +16,6 @@ const SavedVotersNotice = ({ onRetry }) => {
     return (
         <NoticeBanner
             tone="neutral"
-            icon="cellphone-arrow-down"
             message={sentences.filter(Boolean).join(" ")}
             actionLabel="Retry"
             onPressAction={() => onRetry()}

@@ -1,6 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
+import { StyleSheet } from "react-native";
 import { ActionButton, StatusBadge } from "../../components";
 import { useClaimRelease } from "../../hooks/useClaimRelease";
+import { spacing } from "../../theme";
 import { countIdleClaimDays, formatVoterName } from "../../utils/voters";
 import VoterRow from "./VoterRow";
 
@@ -16,7 +18,7 @@ const StaleClaimRow = ({ voter, isReadOnly }) => {
             trailingAction={
                 isReadOnly ? null : (
                     <ActionButton
-                        variant="outlined"
+                        variant="text"
                         isCompact
                         aria-label={`Release ${formatVoterName(voter)}`}
                         isLoading={isReleasing}
@@ -28,9 +30,17 @@ const StaleClaimRow = ({ voter, isReadOnly }) => {
             }
             onPress={() => navigation.navigate("VoterDetail", { voterId: voter.id })}
         >
-            <StatusBadge label={`Idle ${countIdleClaimDays(voter)} days`} tone="warning" />
+            <StatusBadge
+                label={`Idle ${countIdleClaimDays(voter)} days`}
+                tone="warning"
+                style={styles.badge}
+            />
         </VoterRow>
     );
 };
+
+const styles = StyleSheet.create({
+    badge: { marginTop: spacing.xs },
+});
 
 export default StaleClaimRow;

@@ -3,7 +3,7 @@ import { pressButton, pressControl, typeText } from "@kinvass/dev/testing/intera
 import { buildSavedVoter, setWorkingSet } from "@kinvass/dev/testing/outreach";
 import { advanceTime, createTestDevice } from "@kinvass/dev/testing/testDevice";
 import { screen } from "@testing-library/react-native";
-import { SLOW_RESPONSE_MS } from "../../hooks/useVoterList";
+import { MAX_RESPONSE_AGE_MS, SLOW_RESPONSE_MS } from "../../hooks/useVoterList";
 import { SEARCH_DEBOUNCE_MS } from "./VoterSearchField";
 
 const SAVED_VOTERS = [
@@ -78,6 +78,18 @@ test("loads the list when Retry is pressed after an error", async () => {
     await pressButton("Retry");
 
     expect(screen.getByText("Elena Ruiz")).toBeOnTheScreen();
+});
+
+test("refetches an old list when the user returns to it", async () => {
+    const device = await openVoterList();
+    await pressControl("tab", "Settings");
+    const claimedVoter = buildVoter({ claimedBy: "user-2", claimedByName: "Tom Okafor" });
+    device.fakeApi.setResponse("listVoters", buildPage([claimedVoter]));
+    await advanceTime(MAX_RESPONSE_AGE_MS);
+
+    await pressControl("tab", "Voters");
+
+    expect(screen.getByText("Tom O.")).toBeOnTheScreen();
 });
 
 test("offers a manager the import when the election has no voters", async () => {
