@@ -1,10 +1,14 @@
 import { FlashList } from "@shopify/flash-list";
+import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../theme";
 import { FLOATING_ACTION_INSET } from "./FloatingAction";
 import ListSegment from "./ListSegment";
 import LoadMoreFooter from "./LoadMoreFooter";
 import ThemedRefreshControl from "./ThemedRefreshControl";
+
+// FlashList lays out all of its data on each change, so it receives a long array in increments.
+const ITEM_COUNT_INCREMENT = 50;
 
 const getItemId = (item) => item.id;
 
@@ -32,6 +36,16 @@ const VirtualList = ({
     hasFloatingAction = false,
     ...listProps
 }) => {
+    const [itemLimit, setItemLimit] = useState(ITEM_COUNT_INCREMENT);
+    const listedItems = useMemo(() => items.slice(0, itemLimit), [items, itemLimit]);
+
+    const handleEndReached = () => {
+        setItemLimit(listedItems.length + ITEM_COUNT_INCREMENT);
+        if (listedItems.length === items.length && !isLoadingMore && !loadMoreError) {
+            onEndReached?.();
+        }
+    };
+
     const renderCell = ({ item, index }) =>
         variant === "rows" ? (
             <ListSegment isFirst={index === 0} isLast={index === items.length - 1}>
@@ -44,7 +58,7 @@ const VirtualList = ({
     return (
         <View style={styles.list}>
             <FlashList
-                data={items}
+                data={listedItems}
                 renderItem={renderCell}
                 keyExtractor={(item, index) => String(getItemKey(item, index))}
                 ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
@@ -59,7 +73,7 @@ const VirtualList = ({
                         {footer ? <View style={styles.spaced}>{footer}</View> : null}
                     </View>
                 }
-                onEndReached={isLoadingMore || loadMoreError ? undefined : onEndReached}
+                onEndReached={handleEndReached}
                 onEndReachedThreshold={1}
                 refreshControl={
                     onRefresh ? (
