@@ -1,5 +1,6 @@
 """The application factory: `uvicorn kinvass.main:create_app --factory`."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -81,4 +82,6 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     app.state.settings = settings
     app.state.database = Database(settings.database_url)
     app.state.rate_limiter = RateLimiter(settings.rate_limit_storage_url)
+    # Exclude the loaded modules from full collections, each of which otherwise takes over 100 ms.
+    gc.freeze()
     return app
