@@ -13,6 +13,8 @@ const countBytes = (text) => new TextEncoder().encode(text).length;
 export const createFakeStorage = (values = new Map()) => {
     const writes = [];
     let writeError = null;
+    // The sizes are cached so that a write does not measure every stored value again.
+    let sizesByKey = new Map([...values.keys()].map((key) => [key, countBytes(values.get(key))]));
 
     const readValue = (key) => {
         const value = values.get(key) ?? null;
@@ -22,10 +24,9 @@ export const createFakeStorage = (values = new Map()) => {
         return value;
     };
 
-    const countBytesAfterWrite = (entries) => {
-        const storedEntries = [...values.keys()].map((key) => [key, values.get(key)]);
-        const mergedValues = [...new Map([...storedEntries, ...entries]).values()];
-        return mergedValues.reduce((total, value) => total + countBytes(value), 0);
+    const deleteValue = (key) => {
+        values.delete(key);
+        sizesByKey.delete(key);
     };
 
     const writeEntries = (entries) => {
@@ -39,24 +40,25 @@ export const createFakeStorage = (values = new Map()) => {
         if (writeError) {
             throw writeError;
         }
-        if (countBytesAfterWrite(entries) > MAX_TOTAL_BYTES) {
+        const newSizes = entries.map(([key, value]) => [key, countBytes(value)]);
+        const mergedSizes = new Map([...sizesByKey, ...newSizes]);
+        if ([...mergedSizes.values()].reduce((total, size) => total + size, 0) > MAX_TOTAL_BYTES) {
             throw new Error("database or disk is full (code 13 SQLITE_FULL)");
         }
+        sizesByKey = mergedSizes;
         for (const [key, value] of entries) {
             values.set(key, value);
-            writes.push({ key, size: countBytes(value) });
+            writes.push({ key, size: sizesByKey.get(key) });
         }
     };
 
     return {
         getItem: async (key) => readValue(key),
         setItem: async (key, value) => writeEntries([[key, value]]),
-        removeItem: async (key) => {
-            values.delete(key);
-        },
+        removeItem: async (key) => deleteValue(key),
         multiGet: async (keys) => keys.map((key) => [key, readValue(key)]),
         multiSet: async (entries) => writeEntries(entries),
-        multiRemove: async (keys) => keys.forEach((key) => values.delete(key)),
+        multiRemove: async (keys) => keys.forEach(deleteValue),
         getAllKeys: async () => [...values.keys()],
 
         /** One `{ key, size }` per written value; `size` is in UTF-8 bytes. */

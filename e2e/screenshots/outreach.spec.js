@@ -1,5 +1,5 @@
-const { randomUUID } = require("node:crypto");
 const { subDays } = require("date-fns");
+const { randomUUID } = require("node:crypto");
 const { SERVER_URL } = require("../support/addresses");
 const { test, expect } = require("../support/fixtures");
 const { getButton, getField, getText, openTab } = require("../support/locators");

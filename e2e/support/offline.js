@@ -1,6 +1,6 @@
 const { SERVER_URL } = require("./addresses");
 const { expect } = require("./fixtures");
-const { getButton, openTab } = require("./locators");
+const { createTask } = require("./tasks");
 
 const TASK_TITLE = "Knock on Alder St";
 const SERVER_URL_PATTERN = `${SERVER_URL}/**`;
@@ -44,19 +44,7 @@ const assignCanvass = async (team, voterCount) => {
             phone: `${200 + Math.floor(index / 100)}5550${100 + (index % 100)}`,
         })),
     );
-    return team.manager.sendRequest("POST", "/tasks", {
-        electionId: team.election.id,
-        title: TASK_TITLE,
-        type: "canvass",
-        assigneeIds: [team.volunteer.user.id],
-        voterFilter: {},
-    });
-};
-
-const openCanvass = async (page) => {
-    await openTab(page, "Tasks");
-    await page.getByRole("button", { name: TASK_TITLE }).click();
-    await getButton(page, /^(Start|Continue)$/).click();
+    return createTask(team, { title: TASK_TITLE });
 };
 
 module.exports = {
@@ -67,5 +55,4 @@ module.exports = {
     listStorageKeys,
     waitForPrefetch,
     assignCanvass,
-    openCanvass,
 };

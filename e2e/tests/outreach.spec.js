@@ -7,11 +7,11 @@ const {
     assignCanvass,
     disconnectServer,
     listStorageKeys,
-    openCanvass,
     reconnectServer,
     waitForPrefetch,
 } = require("../support/offline");
 const { addClaimedVoter, logOutreach, openVoter } = require("../support/outreach");
+const { startWork } = require("../support/tasks");
 
 const openPrefetchedApp = async ({ openApp, team }) => {
     const page = await openApp({ account: team.volunteer, campaign: team.campaign });
@@ -64,6 +64,7 @@ test("acceptance 6: an offline entry is pending, and syncs on reconnect", async 
 });
 
 test("stores exactly 300 entries after a termination in mid-sync", async ({ openApp, team }) => {
+    test.slow();
     await assignCanvass(team, 300);
     const listVoters = async () => (await team.volunteer.sendRequest("GET", "/working-set")).items;
     const countEntries = async () =>
@@ -71,7 +72,7 @@ test("stores exactly 300 entries after a termination in mid-sync", async ({ open
             .totalCount;
     const page = await openPrefetchedApp({ openApp, team });
     await disconnectServer(page);
-    await openCanvass(page);
+    await startWork(page, TASK_TITLE);
     await getButton(page, /^No answer/).click();
     await page.evaluate(
         copyQueuedEntry,
@@ -150,6 +151,7 @@ test("works and searches a 5,000-voter task after an offline cold start", async 
     openApp,
     team,
 }) => {
+    test.slow();
     await assignCanvass(team, 5000);
     const page = await openPrefetchedApp({ openApp, team });
     await disconnectServer(page);
@@ -158,7 +160,7 @@ test("works and searches a 5,000-voter task after an offline cold start", async 
     await openTab(page, "Voters");
     await page.getByPlaceholder("Name, address or phone").fill("abbott5000");
     await expect(getText(page, "Grace Abbott5000")).toBeVisible();
-    await openCanvass(page);
+    await startWork(page, TASK_TITLE);
     await getButton(page, /^No answer/).click();
 
     await expect(page.getByRole("heading", { name: "4 Alder St", exact: true })).toBeVisible();

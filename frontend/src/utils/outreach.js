@@ -104,23 +104,30 @@ export const mergeEntries = (serverEntries, queuedEntries) => {
     );
 };
 
-/** Adds `queuedEntries` to a page of activity. Failed entries need a decision, so they lead. */
-export const mergeActivityPage = (page = { items: [], totalCount: 0 }, queuedEntries) => {
-    // A synced entry that is older than the loaded items is on a later page, and already counted.
-    const oldestLoadedEntry = page.items.length < page.totalCount ? page.items.at(-1) : null;
-    const isOnLaterPage = (entry) =>
-        entry.syncState === "synced" &&
-        Boolean(oldestLoadedEntry) &&
-        Date.parse(entry.occurredAt) < Date.parse(oldestLoadedEntry.occurredAt);
-    const entries = mergeEntries(
-        page.items,
-        queuedEntries.filter((entry) => !isOnLaterPage(entry)),
-    );
+const moveFailedEntriesFirst = (entries) => [
+    ...entries.filter((entry) => entry.syncState === "failed"),
+    ...entries.filter((entry) => entry.syncState !== "failed"),
+];
+
+/** Such an entry is already included in `page.totalCount`. */
+const isOnLaterPage = (entry, page) =>
+    entry.syncState === "synced" &&
+    page.items.length < page.totalCount &&
+    Date.parse(entry.occurredAt) < Date.parse(page.items[page.items.length - 1].occurredAt);
+
+/** Adds `queuedEntries` to a page of activity. Without `page`, the total is unknown. */
+export const mergeActivityPage = (page, queuedEntries) => {
+    const entries = page
+        ? mergeEntries(
+              page.items,
+              queuedEntries.filter((entry) => !isOnLaterPage(entry, page)),
+          )
+        : mergeEntries([], queuedEntries);
+    if (!page && entries.length === 0) {
+        return undefined;
+    }
     return {
-        items: [
-            ...entries.filter((entry) => entry.syncState === "failed"),
-            ...entries.filter((entry) => entry.syncState !== "failed"),
-        ],
-        totalCount: page.totalCount + entries.length - page.items.length,
+        items: moveFailedEntriesFirst(entries),
+        totalCount: page ? page.totalCount + entries.length - page.items.length : null,
     };
 };

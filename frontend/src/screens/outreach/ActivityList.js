@@ -12,7 +12,8 @@ const describeTotal = (totalCount, since) => {
 /** The frame of both activity screens. `query` is a result of `usePagedQuery`. */
 const ActivityList = ({ title, since, query, showsAuthor, emptyState, footer }) => {
     const navigation = useNavigation();
-    const subtitle = query.data && describeTotal(query.data.totalCount, since);
+    const totalCount = query.data?.totalCount;
+    const subtitle = totalCount > 0 ? describeTotal(totalCount, since) : undefined;
 
     const renderEntry = (entry) => (
         <EntryRow
@@ -28,13 +29,17 @@ const ActivityList = ({ title, since, query, showsAuthor, emptyState, footer }) 
             header={<ScreenHeader title={title} subtitle={subtitle} navigationIcon="back" />}
             footer={footer}
         >
-            <QueryContent query={query} errorTitle="Couldn't load the activity">
+            <QueryContent
+                query={query}
+                errorTitle="Couldn't load the activity"
+                isEmpty={({ items }) => items.length === 0}
+                emptyState={emptyState}
+            >
                 {({ items }) => (
                     <VirtualList
                         items={items}
                         getItemKey={getEntryKey}
                         renderItem={renderEntry}
-                        emptyState={emptyState}
                         {...query.listProps}
                     />
                 )}

@@ -1,3 +1,4 @@
+import { StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
 import { IconCircle, ListRow, SecondaryText, StatusBadge } from "../../components";
 import { useCampaign } from "../../hooks/useCampaign";
@@ -39,7 +40,13 @@ const EntryRow = ({ entry, electionName, showsAuthor = true, onPressVoter }) => 
             <ListRow
                 title={onPressVoter ? formatVoterName(entry.voter) : describeEntryResult(entry)}
                 titleAccessory={
-                    syncState ? <StatusBadge label={syncState.label} tone={syncState.tone} /> : null
+                    syncState ? (
+                        <StatusBadge
+                            label={syncState.label}
+                            tone={syncState.tone}
+                            style={styles.badge}
+                        />
+                    ) : null
                 }
                 leading={<IconCircle icon={method.icon} tone={getEntryTone(entry)} />}
                 trailingAction={canVoid ? <EntryMenu entry={entry} /> : null}
@@ -64,5 +71,9 @@ const EntryRow = ({ entry, electionName, showsAuthor = true, onPressVoter }) => 
         </>
     );
 };
+
+const styles = StyleSheet.create({
+    badge: { marginLeft: "auto" },
+});
 
 export default EntryRow;

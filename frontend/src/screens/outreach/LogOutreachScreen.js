@@ -69,7 +69,9 @@ const LogOutreachScreen = ({ navigation, route }) => {
                         <ListRow
                             title={formatVoterName(voter)}
                             subtitle={formatAddress(voter)}
-                            leading={<InitialsAvatar name={formatVoterName(voter)} />}
+                            leading={
+                                <InitialsAvatar name={formatVoterName(voter)} tone="primary" />
+                            }
                             isPadded={false}
                         />
                         <ClosedElectionNotice electionId={voter.electionId} />

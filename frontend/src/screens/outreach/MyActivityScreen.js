@@ -25,7 +25,7 @@ const MyActivityScreen = ({ navigation, route }) => {
             (!since || getCalendarDate(new Date(entry.occurredAt), campaign.timeZone) >= since),
     );
     const failedEntries = localEntries.filter((entry) => entry.syncState === "failed");
-    const data = localEntries.length > 0 ? mergeActivityPage(query.data, localEntries) : query.data;
+    const data = mergeActivityPage(query.data, localEntries);
 
     const retryAllEntries = () => dispatch(retryEntries(failedEntries)).catch(showErrorToast);
 

@@ -1,8 +1,8 @@
 import { sendSessionRequest } from "../../api/baseApi";
 import { NETWORK_ERROR } from "../../api/httpClient";
-import { takeWithinBudget, WORKING_SET_BUDGET_BYTES } from "../../utils/storageBudget";
 import { selectUserId } from "../session/slice";
 import { createSingleFlightThunk } from "../singleFlight";
+import { fitVotersToBudget } from "./budget";
 import {
     downloadFailed,
     downloadFinished,
@@ -41,8 +41,7 @@ const fetchAllPages = (knownVersion) => async (dispatch) => {
         page = await dispatch(fetchPage({ cursor: page.nextCursor }));
         allVoters.push(...page.items);
     }
-    allVoters.sort((first, second) => first.storageRank - second.storageRank);
-    const voters = takeWithinBudget(allVoters, WORKING_SET_BUDGET_BYTES);
+    const voters = fitVotersToBudget(allVoters);
     const overBudgetCount = allVoters.length - voters.length;
     return {
         voters,

@@ -4,6 +4,7 @@ import {
     buildEntry,
     buildLargeTaskVoters,
     buildSavedVoter,
+    buildTaskSlot,
     setWorkingSet,
 } from "@kinvass/dev/testing/outreach";
 import { createStoreDevice } from "@kinvass/dev/testing/testStore";
@@ -215,6 +216,18 @@ describe("with a 5,000-voter task", () => {
         const keys = await listWrittenKeys(() => downloadVoters(voters));
 
         expect(keys).toEqual(["workingSet/v1/user-1/metadata"]);
+    });
+
+    test("retains the last voter when the others' entries exceed the budget", async () => {
+        const completedVoters = buildLargeTaskVoters(4999, {
+            latestEntry: buildEntry({ note: "é".repeat(500) }),
+            taskSlots: [buildTaskSlot({ isCompleted: true })],
+        });
+
+        await downloadVoters([...completedVoters, voters.at(-1)]);
+
+        await restartOffline();
+        expect(device.selectState(selectTaskVoters, "task-1")).toHaveLength(5000);
     });
 
     test("omits and counts the last voters when long notes exceed the budget", async () => {
