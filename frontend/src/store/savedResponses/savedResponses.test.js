@@ -3,7 +3,7 @@ import { createStoreDevice } from "@kinvass/dev/testing/testStore";
 import { SAVED_RESPONSES_BUDGET_BYTES } from "../../utils/storageBudget";
 import { campaignAccessEnded } from "../campaigns/actions";
 import { sessionEnded } from "../session/slice";
-import { responseSaved, selectSavedResponse } from "./slice";
+import { endpointResponsesRemoved, responseSaved, selectSavedResponse } from "./slice";
 
 const KEY_PREFIX = "savedResponses/v1/user-1/";
 
@@ -60,6 +60,15 @@ test("erases the responses of a campaign to which access has ended", async () =>
     await device.dispatchAction(campaignAccessEnded(buildCampaign()));
 
     expect(await listStoredResponseKeys()).toEqual(["retained"]);
+});
+
+test("erases the responses of the given endpoints", async () => {
+    await saveResponse("matchPages:{}");
+    await saveResponse("getDashboard:{}");
+
+    await device.dispatchAction(endpointResponsesRemoved(["matchPages"]));
+
+    expect(await listStoredResponseKeys()).toEqual(["getDashboard:{}"]);
 });
 
 test("erases every response at the end of the session", async () => {

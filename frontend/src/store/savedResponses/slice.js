@@ -9,6 +9,11 @@ import { campaignAccessEnded } from "../campaigns/actions";
 const indexByKey = (responses) =>
     Object.fromEntries(responses.map((response) => [response.key, response]));
 
+const removeResponses = (state, isRemoved) => {
+    const responses = Object.values(original(state).responsesByKey);
+    state.responsesByKey = indexByKey(responses.filter((response) => !isRemoved(response)));
+};
+
 /** The latest responses of the queries that must work offline. */
 export const savedResponsesSlice = createSlice({
     name: "savedResponses",
@@ -38,14 +43,15 @@ export const savedResponsesSlice = createSlice({
                 state.responsesByKey = indexByKey(responses);
             },
         },
+        endpointResponsesRemoved: (state, { payload: endpointNames }) =>
+            removeResponses(state, ({ key }) =>
+                endpointNames.some((name) => key.startsWith(`${name}:`)),
+            ),
     },
     extraReducers: (builder) => {
-        builder.addCase(campaignAccessEnded, (state, { payload: campaign }) => {
-            const responses = Object.values(original(state).responsesByKey);
-            state.responsesByKey = indexByKey(
-                responses.filter(({ campaignId }) => campaignId !== campaign.id),
-            );
-        });
+        builder.addCase(campaignAccessEnded, (state, { payload: campaign }) =>
+            removeResponses(state, ({ campaignId }) => campaignId === campaign.id),
+        );
     },
     selectors: {
         selectAreResponsesLoaded: (state) => state.isLoaded,
@@ -57,6 +63,7 @@ export const savedResponsesSlice = createSlice({
 export const getResponseKey = (endpoint, queryArg) =>
     `${endpoint.name}:${JSON.stringify(queryArg)}`;
 
-export const { responsesLoaded, responseSaved } = savedResponsesSlice.actions;
+export const { responsesLoaded, responseSaved, endpointResponsesRemoved } =
+    savedResponsesSlice.actions;
 export const { selectAreResponsesLoaded, selectResponsesByKey, selectSavedResponse } =
     savedResponsesSlice.selectors;
