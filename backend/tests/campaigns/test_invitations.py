@@ -1,11 +1,14 @@
 from datetime import timedelta
-from functools import partial
+from uuid import uuid4
 
 import pytest
 import time_machine
+from passlib.context import CryptContext
 
 from kinvass.access import lock_campaign_access
+from kinvass.accounts import credentials
 from kinvass.clock import get_now
+from tests.support.builders import PASSWORD, Actor
 from tests.support.concurrency import run_concurrently
 from tests.support.members import (
     get_only_campaign,
@@ -140,12 +143,17 @@ def test_address_is_limited_to_200_failed_codes(team, builder, newcomer):
     assert join_campaign(newcomer, team.campaign.invite_code).status_code == 429
 
 
-def test_200_volunteers_join_at_once_from_one_address(team, builder):
-    actors = [builder.create_actor() for _ in range(200)]
+def test_200_volunteers_sign_up_and_join_at_once_from_one_address(team, client, monkeypatch):
+    monkeypatch.setattr(credentials, "PASSWORD_CONTEXT", CryptContext(["bcrypt"], bcrypt__rounds=4))
 
-    responses = run_concurrently(
-        [partial(join_campaign, actor, team.campaign.invite_code) for actor in actors]
-    )
+    def sign_up_and_join():
+        email = f"{uuid4().hex}@example.org"
+        body = {"email": email, "password": PASSWORD, "displayName": "Kai Moana"}
+        account = client.post("/auth/signup", json=body).json()
+        actor = Actor(client, account["user"]["id"], email, account["token"])
+        return join_campaign(actor, team.campaign.invite_code)
+
+    responses = run_concurrently([sign_up_and_join] * 200)
 
     assert {response.status_code for response in responses} == {200}
     assert len(list_members(team)) == 202

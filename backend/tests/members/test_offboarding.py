@@ -5,7 +5,8 @@ from kinvass.elections.models import ElectionStatus
 from kinvass.matches.models import ContactMatch
 from kinvass.notifications.models import Notification, NotificationType
 from kinvass.outreach.models import Outreach
-from kinvass.tasks.models import AssignmentStatus, TaskAssignment, TaskStatus
+from kinvass.tasks.models import AssignmentStatus, TaskAssignment, TaskStatus, TaskVoter
+from kinvass.tasks.queries import select_assigned_voters
 from tests.support.builders import Team
 from tests.support.members import join_campaign, leave_campaign, remove_member, set_role
 
@@ -89,6 +90,26 @@ def test_offboarding_of_only_unfinished_assignee_completes_task(team, builder, o
     offboard_volunteer()
 
     assert builder.reload_row(task).status == TaskStatus.DONE
+
+
+def test_offboarding_keeps_finished_share_off_other_lists(team, builder, offboard_volunteer):
+    task = team.add_task(assignees=[team.manager, team.volunteer], is_split=True)
+    builder.update_row(task.assignments[1], status=AssignmentStatus.DONE)
+    builder.insert_row(
+        TaskVoter(
+            task_id=task.id,
+            voter_id=team.add_voter().id,
+            assignee_id=team.volunteer.id,
+            sort_index=0,
+            door_index=0,
+        )
+    )
+
+    offboard_volunteer()
+
+    manager_voters = select_assigned_voters().where(TaskAssignment.user_id == team.manager.id)
+    with builder.begin_session() as session:
+        assert session.execute(manager_voters).all() == []
 
 
 def test_leaving_keeps_claims_in_other_campaigns(team, builder):

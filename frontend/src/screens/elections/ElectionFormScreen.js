@@ -76,7 +76,7 @@ const ElectionFormScreen = ({ navigation, route }) => {
                 control={control}
                 name="name"
                 label="Election name"
-                placeholder="General election"
+                helperText="Such as Primary or General election"
                 rules={getFieldRules("ElectionUpdateRequest.name")}
                 maxLength={getMaxLength("ElectionUpdateRequest.name")}
                 autoFocus={!election}
