@@ -10,14 +10,14 @@ SEPARATORS = re.compile(r"[\s().\-/\u00ad\u200b-\u2015\u202a-\u202e\u2060-\u2069
 DIGIT_RUN = re.compile(r"\+?\d+")
 SCIENTIFIC_NOTATION = re.compile(r"\d[eE]\+\d")
 NANP_COUNTRY_CODE = 1
-NANP_NUMBER_LENGTH = 10
+NANP_NATIONAL_NUMBER = re.compile(r"[2-9]\d{9}")
 NANP_REGION_CODES = frozenset(phonenumbers.region_codes_for_country_code(NANP_COUNTRY_CODE))
 NANP_NUMBER = re.compile(r"(?:\+?1 ?)?\(?([2-9][0-9]{2})\)?[ .-]?([0-9]{3})[ .-]?([0-9]{4})")
 
 
 def normalize_phone(text: str, region_code: str) -> str | None:
     """Return the first number in `text` as E.164, or None if it is not a possible number."""
-    # The usual North American spellings need no metadata, and the library is 20 times slower.
+    # The usual North American spellings need no metadata, and the library is much slower.
     if region_code in NANP_REGION_CODES and (match := NANP_NUMBER.fullmatch(text)):
         national_number = "".join(match.groups())
         return None if _is_repeated_digit(national_number) else f"+1{national_number}"
@@ -45,7 +45,9 @@ def _normalize_with_metadata(text: str, region_code: str) -> str | None:
     national_number = phonenumbers.national_significant_number(number)
     if _is_repeated_digit(national_number):
         return None
-    if number.country_code == NANP_COUNTRY_CODE and len(national_number) != NANP_NUMBER_LENGTH:
+    if number.country_code == NANP_COUNTRY_CODE and not NANP_NATIONAL_NUMBER.fullmatch(
+        national_number
+    ):
         return None
     return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
 

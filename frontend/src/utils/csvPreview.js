@@ -9,6 +9,7 @@ export const DELIMITER_OPTIONS = [
     { value: "|", label: "Vertical bars" },
 ];
 export const MAX_HEADER_ROW_COUNT = 20;
+export const MAX_COLUMN_COUNT = 1000;
 const PREVIEW_ROW_COUNT = 60;
 
 /**
@@ -28,7 +29,8 @@ const cleanCell = (cell) =>
 
 const parseRows = (text, delimiter) => {
     const { data } = Papa.parse(text, { delimiter, newline: "\n", preview: PREVIEW_ROW_COUNT });
-    return data.map((row) => row.map(cleanCell));
+    // One column beyond the limit is enough to refuse the file.
+    return data.map((row) => row.slice(0, MAX_COLUMN_COUNT + 1).map(cleanCell));
 };
 
 const countValues = (row) => row.filter(Boolean).length;

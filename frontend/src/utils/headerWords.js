@@ -9,6 +9,8 @@ const EMBEDDED_WORDS = new RegExp(
     "g",
 );
 
+const MAX_HEADER_LENGTH = 100;
+
 const SPELLINGS_BY_WORD = {
     address: ["add", "addr", "addresses", "adresse", "direccion"],
     city: ["ciudad", "suburb", "town", "ville"],
@@ -40,6 +42,7 @@ const WORDS_BY_SPELLING = new Map(
 /** Returns the words of `header` in one spelling: "RegStNum" gives "registration street number". */
 export const normalizeHeader = (header) => {
     const spellings = header
+        .slice(0, MAX_HEADER_LENGTH)
         .normalize("NFD")
         .replace(/[\u0300-\u036f]|\(.*\)/g, "")
         .replace(/([a-z])([A-Z])/g, "$1 $2")

@@ -1,11 +1,10 @@
 /** Checks that spare the user an upload that the server would refuse. */
-import { listColumnNames } from "./csvPreview";
+import { listColumnNames, MAX_COLUMN_COUNT } from "./csvPreview";
 import { formatCount } from "./text";
 
 const KILOBYTE = 1024;
 const MEGABYTE = 1024 * KILOBYTE;
 const MAX_FILE_SIZE = 100 * MEGABYTE;
-const MAX_COLUMN_COUNT = 1000;
 
 const SAVE_AS_CSV_ADVICE = "Open the list in a spreadsheet app and save it as CSV UTF-8.";
 /** Each pattern matches the start of a file that was decoded as UTF-8. */

@@ -4,6 +4,7 @@ import {
     FieldError,
     IconCircle,
     ListRow,
+    NoticeBanner,
     RowGroup,
     Screen,
     ScreenHeader,
@@ -84,6 +85,13 @@ const MappingStep = ({ importType, pickedFile, uploadError, onChangeFile, onSubm
                 />
             </RowGroup>
             <SectionHeader title="Check the columns" />
+            {preview.headerRowIndex === null ? (
+                <NoticeBanner
+                    tone="primary"
+                    icon="information-outline"
+                    message="No header row was found. Choose each column by its values."
+                />
+            ) : null}
             <FieldList
                 fields={fields}
                 preview={preview}
