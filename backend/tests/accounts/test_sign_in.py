@@ -7,7 +7,8 @@ import pytest
 import time_machine
 from fastapi.testclient import TestClient
 
-from kinvass.accounts.credentials import hash_password
+from kinvass.accounts.credentials import PASSWORD_CONTEXT, hash_password
+from kinvass.accounts.models import User
 from kinvass.clock import get_now
 from tests.support.builders import PASSWORD
 from tests.support.concurrency import run_concurrently
@@ -90,9 +91,16 @@ def test_successful_sign_ins_are_not_limited(sign_in, actor):
     assert Counter(response.status_code for response in responses) == {200: 20}
 
 
-def test_client_limit_holds_under_concurrent_attempts(sign_in, actor):
-    responses = run_concurrently([lambda: sign_in(actor.email, WRONG_PASSWORD)] * 40)
+def test_only_10_of_40_concurrent_guesses_are_verified(sign_in, builder, actor):
+    # With 9 rounds, a verification is slow enough for the attempts to overlap.
+    password_hash = bcrypt.hashpw(PASSWORD.encode(), bcrypt.gensalt(rounds=9)).decode()
+    [user] = builder.find_rows(User, id=actor.id)
+    builder.update_row(user, password_hash=password_hash)
 
+    with mock.patch.object(PASSWORD_CONTEXT, "verify", wraps=PASSWORD_CONTEXT.verify) as verify:
+        responses = run_concurrently([lambda: sign_in(actor.email, WRONG_PASSWORD)] * 40)
+
+    assert verify.call_count == 10
     assert Counter(response.status_code for response in responses) == {401: 10, 429: 30}
 
 
