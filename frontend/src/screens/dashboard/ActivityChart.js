@@ -40,6 +40,7 @@ const ActivityChart = ({ days }) => {
                 }
             />
             <View
+                testID="activity-chart"
                 style={styles.chart}
                 onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
             >

@@ -28,9 +28,9 @@ const VolunteerDashboardScreen = () => {
                         <ClosedElectionNotice electionId={election.id} />
                         {hasUnclosedElection && <UpNextSection />}
                         <PersonalTiles counts={personal} />
+                        <PushPermissionCard />
                         <FollowUpLink />
                         <MyTaskSection tasks={myTasks} />
-                        <PushPermissionCard />
                     </>
                 ) : (
                     <NoElectionState />
