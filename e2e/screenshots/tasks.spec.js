@@ -86,7 +86,7 @@ test("manager's task list and detail", async ({ team, openApp }) => {
 
     await openTask(page, "Call unsure voters");
     await captureScreen(page, "tasks-detail-manager");
-    await getText(page, "Refused").scrollIntoViewIfNeeded();
+    await getText(page, "Victor Becker").scrollIntoViewIfNeeded();
     await captureScreen(page, "tasks-detail-voters");
     await getButton(page, "Options for Priya Nair").click();
     await page.getByRole("button", { name: "Hand over" }).click();
@@ -159,6 +159,20 @@ test("working calls and texts", async ({ team, openApp }) => {
     await page.context().setOffline(true);
     await getButton(page, "Left message").click();
     await captureScreen(page, "tasks-work-offline");
+});
+
+test("working a door with long names", async ({ team, openApp }) => {
+    const lastName = "Featherstonehaugh-Cholmondeley de la Cruz";
+    const addressLine = "12045 North Martin Luther King Jr Boulevard, Apt 1204";
+    await team.importVoters(
+        ["Maria Guadalupe Ana", "Peter"].map((firstName) => ({ firstName, lastName, addressLine })),
+    );
+    const task = await createTask(team, {
+        title: "Knock the apartment buildings north of the river before early voting ends",
+    });
+    const page = await openApp({ account: team.volunteer, campaign: team.campaign });
+    await startWork(page, task.title);
+    await captureScreen(page, "tasks-work-long-names");
 });
 
 test("task list states", async ({ team, openApp }) => {

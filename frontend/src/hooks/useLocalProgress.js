@@ -3,11 +3,12 @@ import { selectUserId } from "../store/session/slice";
 import { selectTaskVoters } from "../store/workingSet/selectors";
 import { applyLocalProgress, hasUnfinishedAssignment } from "../utils/tasks";
 import { countCompletedSlots } from "../utils/workList";
+import { useFocusedSelector } from "./useFocusedSelector";
 
 /** Returns `task` with the user's queued entries counted in its progress and status. */
 export const useLocalProgress = (task) => {
     const userId = useSelector(selectUserId);
-    const completedCount = useSelector((state) =>
+    const completedCount = useFocusedSelector((state) =>
         hasUnfinishedAssignment(task, userId)
             ? countCompletedSlots(selectTaskVoters(state, task.id))
             : 0,

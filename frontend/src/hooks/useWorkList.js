@@ -1,7 +1,7 @@
 import { createSelector } from "@reduxjs/toolkit";
-import { useSelector } from "react-redux";
 import { selectTaskVoters } from "../store/workingSet/selectors";
 import { buildWorkList } from "../utils/workList";
+import { useFocusedSelector } from "./useFocusedSelector";
 
 const selectWorkList = createSelector(
     [selectTaskVoters, (state, taskId, taskType) => taskType],
@@ -10,4 +10,4 @@ const selectWorkList = createSelector(
 
 /** Returns the user's voters of `task` that are saved on the device, in working order. */
 export const useWorkList = (task) =>
-    useSelector((state) => selectWorkList(state, task.id, task.type));
+    useFocusedSelector((state) => selectWorkList(state, task.id, task.type));

@@ -17,6 +17,8 @@ import { formatAddress, formatVoterName, SUPPORT_LEVEL_OPTIONS } from "../../uti
 
 const STREET_SIDE_LABELS = { odd: "Odd side", even: "Even side" };
 const MAX_HOUSEMATE_LINKS = 6;
+// At headline size, a longer address would push the name off a small screen.
+const MAX_HEADLINE_LENGTH = 28;
 
 const describeLastContact = ({ lastResult, lastContactAt, supportLevel }) =>
     joinDetails([
@@ -36,6 +38,7 @@ const CurrentVoterCard = ({
 }) => {
     const { voter, streetSide } = slot;
     const name = formatVoterName(voter);
+    const address = formatAddress(voter) || "No address";
     const note = voter.latestEntry?.note;
     const hiddenHousemateCount = housemates.length - MAX_HOUSEMATE_LINKS;
 
@@ -46,10 +49,12 @@ const CurrentVoterCard = ({
                     <Text
                         role="heading"
                         aria-level={2}
-                        variant="headlineSmall"
+                        variant={
+                            address.length > MAX_HEADLINE_LENGTH ? "titleLarge" : "headlineSmall"
+                        }
                         style={styles.address}
                     >
-                        {formatAddress(voter) || "No address"}
+                        {address}
                     </Text>
                     {streetSide ? <StatusBadge label={STREET_SIDE_LABELS[streetSide]} /> : null}
                 </View>

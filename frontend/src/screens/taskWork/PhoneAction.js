@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { ActionButton, NoticeBanner } from "../../components";
 import { useCampaign } from "../../hooks/useCampaign";
 import { useServices } from "../../hooks/useServices";
@@ -12,6 +13,7 @@ const TEXT_ERROR = { errorCode: "text_failed", message: "This phone can't send t
 const PhoneAction = ({ voter, taskType, textBody, onTextSent }) => {
     const { phone } = useServices();
     const { campaign } = useCampaign();
+    const [isComposing, setIsComposing] = useState(false);
     const { phoneE164 } = voter;
     const restriction = getContactRestriction(voter);
 
@@ -25,9 +27,11 @@ const PhoneAction = ({ voter, taskType, textBody, onTextSent }) => {
         phone.startCall(phoneE164).catch(() => showErrorToast(CALL_ERROR, startCall));
 
     const startText = async () => {
+        setIsComposing(true);
         const status = await phone
             .composeText({ phoneE164, body: textBody })
             .catch(() => showErrorToast(TEXT_ERROR, startText));
+        setIsComposing(false);
         // Android always reports "unknown", so there the user taps "Text sent".
         if (status === "sent") {
             onTextSent();
@@ -38,7 +42,11 @@ const PhoneAction = ({ voter, taskType, textBody, onTextSent }) => {
     return taskType === "calls" ? (
         <ActionButton icon="phone" onPress={startCall}>{`Call ${phoneText}`}</ActionButton>
     ) : (
-        <ActionButton icon="message-text" onPress={startText}>{`Text ${phoneText}`}</ActionButton>
+        <ActionButton
+            icon="message-text"
+            isLoading={isComposing}
+            onPress={startText}
+        >{`Text ${phoneText}`}</ActionButton>
     );
 };
 

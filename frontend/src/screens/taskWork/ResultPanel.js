@@ -1,6 +1,8 @@
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { ActionButton, ButtonRow, FieldLabel, OptionTiles } from "../../components";
 import { spacing } from "../../theme";
+import { isPhoneTaskType } from "../../utils/tasks";
 import { SUPPORT_LEVEL_OPTIONS } from "../../utils/voters";
 import { createReachedOutcome, getMainOutcomes, WRONG_NUMBER } from "./outcomes";
 
@@ -8,7 +10,7 @@ import { createReachedOutcome, getMainOutcomes, WRONG_NUMBER } from "./outcomes"
 const MIN_BUTTON_WIDTH = 84;
 
 /** The one-tap results. Its layout depends only on `taskType`, so no button moves between voters. */
-const ResultPanel = ({ taskType, disabled, onRecord, onAddDetails, onSkip }) => {
+const ResultPanel = ({ taskType, onRecord, onAddDetails, onSkip }) => {
     const mainOutcomes = getMainOutcomes(taskType);
 
     const renderButton = (label, onPress, buttonProps) => (
@@ -16,7 +18,6 @@ const ResultPanel = ({ taskType, disabled, onRecord, onAddDetails, onSkip }) => 
             key={label}
             variant="outlined"
             isCompact
-            disabled={disabled}
             onPress={onPress}
             style={styles.button}
             {...buttonProps}
@@ -31,13 +32,12 @@ const ResultPanel = ({ taskType, disabled, onRecord, onAddDetails, onSkip }) => 
             <OptionTiles
                 label="Reached, with support level"
                 options={SUPPORT_LEVEL_OPTIONS}
-                disabled={disabled}
                 onChange={(supportLevel) => onRecord(createReachedOutcome(supportLevel))}
             />
             <ButtonRow minButtonWidth={MIN_BUTTON_WIDTH}>
                 {mainOutcomes.map((outcome, index) =>
                     renderButton(outcome.label, () => onRecord(outcome), {
-                        variant: index === 0 ? "primary" : "tonal",
+                        variant: index === 0 && !isPhoneTaskType(taskType) ? "primary" : "tonal",
                         isCompact: mainOutcomes.length > 2,
                     }),
                 )}
@@ -57,4 +57,4 @@ const styles = StyleSheet.create({
     button: { flexGrow: 1, paddingHorizontal: spacing.xs },
 });
 
-export default ResultPanel;
+export default memo(ResultPanel);

@@ -3,7 +3,7 @@ import { ActionButton } from "../../components";
 import { useTaskCompletion } from "../../hooks/useTaskCompletion";
 
 /** The footer of WorkSummary. */
-const SummaryActions = ({ taskId, skippedCount, unsavedCount, disabled, onRevisitSkipped }) => {
+const SummaryActions = ({ taskId, skippedCount, unsavedCount, onRevisitSkipped }) => {
     const navigation = useNavigation();
     const [markDone, isCompleting] = useTaskCompletion({
         taskId,
@@ -14,11 +14,11 @@ const SummaryActions = ({ taskId, skippedCount, unsavedCount, disabled, onRevisi
     return (
         <>
             {skippedCount > 0 ? (
-                <ActionButton variant="tonal" disabled={disabled} onPress={onRevisitSkipped}>
+                <ActionButton variant="tonal" onPress={onRevisitSkipped}>
                     Go back to skipped voters
                 </ActionButton>
             ) : null}
-            <ActionButton disabled={disabled} isLoading={isCompleting} onPress={markDone}>
+            <ActionButton isLoading={isCompleting} onPress={markDone}>
                 Mark done
             </ActionButton>
         </>

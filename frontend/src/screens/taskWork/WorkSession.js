@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from "react";
 import { useWindowDimensions } from "react-native";
 import { HeaderAction, NoticeBanner, Screen, ScreenHeader } from "../../components";
 import { useCampaign } from "../../hooks/useCampaign";
+import { useStableCallback } from "../../hooks/useStableCallback";
 import { getTaskMethod, isPhoneTaskType } from "../../utils/tasks";
 import { fillScript, joinScriptSegments } from "../../utils/taskScripts";
 import { formatQuantity } from "../../utils/text";
@@ -14,6 +15,7 @@ import { NO_ANSWER, TEXT_SENT } from "./outcomes";
 import PhoneAction from "./PhoneAction";
 import ResultPanel from "./ResultPanel";
 import SummaryActions from "./SummaryActions";
+import TapLock from "./TapLock";
 import { useDoubleTapGuard } from "./useDoubleTapGuard";
 import { useResultRecorder } from "./useResultRecorder";
 import { useWorkPosition } from "./useWorkPosition";
@@ -68,6 +70,15 @@ const WorkSession = ({ task, workList, unsavedCount }) => {
         navigation.navigate(screenName, { voterId: voter.id, taskId: task.id, ...params });
     };
 
+    // Stable handlers keep ResultPanel from re-rendering on each tap.
+    const handleResultPress = useStableCallback((outcome) =>
+        runGuarded(() => recordOutcome(outcome)),
+    );
+    const handleSkipPress = useStableCallback(() => runGuarded(skipDoor));
+    const handleDetailsPress = useStableCallback(() =>
+        openVoterScreen("LogOutreach", { method: getTaskMethod(task) }),
+    );
+
     const renderVoter = () => {
         const scriptSegments = fillScript(task.script, { voter, user, campaign });
         return (
@@ -93,23 +104,22 @@ const WorkSession = ({ task, workList, unsavedCount }) => {
         );
     };
 
-    const actions = currentSlot ? (
+    const buttons = currentSlot ? (
         <ResultPanel
             taskType={task.type}
-            disabled={isLocked}
-            onRecord={(outcome) => runGuarded(() => recordOutcome(outcome))}
-            onAddDetails={() => openVoterScreen("LogOutreach", { method: getTaskMethod(task) })}
-            onSkip={() => runGuarded(skipDoor)}
+            onRecord={handleResultPress}
+            onAddDetails={handleDetailsPress}
+            onSkip={handleSkipPress}
         />
     ) : (
         <SummaryActions
             taskId={task.id}
             skippedCount={workList.length - completedCount}
             unsavedCount={unsavedCount}
-            disabled={isLocked}
             onRevisitSkipped={() => runGuarded(position.revisitSkippedVoters)}
         />
     );
+    const actions = <TapLock isLocked={isLocked}>{buttons}</TapLock>;
     const listAction = (
         <HeaderAction
             icon="format-list-bulleted"

@@ -8,6 +8,8 @@ import { formatVoterName } from "../../utils/voters";
 
 export const UNDO_WINDOW_MS = 5000;
 
+const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve, 0));
+
 const describeVoters = ([firstVoter, ...otherVoters]) =>
     formatVoterName(firstVoter) + (otherVoters.length > 0 ? ` +${otherVoters.length}` : "");
 
@@ -30,6 +32,8 @@ export const useResultRecorder = (task) => {
     const recordResult = async ({ voters, outcome, onWithdrawn, onRetry }) => {
         const { result, supportLevel, label } = outcome;
         const fields = { taskId: task.id, method: getTaskMethod(task), result, supportLevel };
+        // A new entry reruns selectors over the whole working set, so the next voter is drawn first.
+        await yieldToEventLoop();
         try {
             const drafts = voters.map((voter) => ({ voter, ...fields }));
             const clientIds = await dispatch(enqueueOutreach(drafts, { holdMs: UNDO_WINDOW_MS }));
