@@ -8,6 +8,7 @@ from sqlalchemy.orm import Session
 
 from kinvass.clock import get_now
 from kinvass.elections.models import Election
+from kinvass.imports.statistics import analyze_election_sizes
 from kinvass.voters.models import Voter
 
 # Claims, contact counts, follow-ups and voted status start empty. History and restrictions are
@@ -46,4 +47,5 @@ def copy_voters(session: Session, *, source_election_id: UUID, election: Electio
         .from_select(source_rows.selected_columns.keys(), source_rows)
         .on_conflict_do_nothing(index_elements=[Voter.election_id, Voter.person_key])
     )
+    analyze_election_sizes(session)
     election.voters_added_at = get_now()

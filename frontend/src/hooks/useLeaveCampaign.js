@@ -30,7 +30,7 @@ export const useLeaveCampaign = () => {
         (await requestConfirmation({
             title: `Leave ${campaign.name}?`,
             message:
-                "Your claims are released and your unfinished tasks are unassigned. Your " +
+                "Your claims are released and you come off your unfinished tasks. Your " +
                 "outreach stays. You'll need an invite code to come back.",
             confirmLabel: "Leave",
             isDestructive: true,

@@ -59,7 +59,7 @@ export const useMemberActions = (member, { onSuccess }) => {
         const isConfirmed = await requestConfirmation({
             title: `Remove ${displayName}?`,
             message:
-                "Their claims are released and their unfinished tasks are unassigned. Their " +
+                "Their claims are released and they come off their unfinished tasks. Their " +
                 "outreach stays. The invite code changes too, so share the new one.",
             confirmLabel: "Remove",
             isDestructive: true,

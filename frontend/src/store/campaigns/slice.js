@@ -50,13 +50,13 @@ export const campaignsSlice = createSlice({
     },
     extraReducers: (builder) => {
         builder
-            // After a launch, a closed election gives way to the default one.
+            // At launch, the default election replaces a selected closed one.
             .addCase(sessionStarted, (state) => {
                 if (findSelectedElection(state)?.status === "closed") {
                     state.electionId = null;
                 }
             })
-            // Without this, restoring the member would switch campaigns under them.
+            // Otherwise a later restoration of the member would reselect the campaign.
             .addCase(campaignAccessEnded, (state, { payload: campaign }) => {
                 if (state.campaignId === campaign.id) {
                     state.campaignId = null;
