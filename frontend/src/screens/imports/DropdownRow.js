@@ -38,8 +38,7 @@ const styles = StyleSheet.create({
         flexDirection: "row",
         maxWidth: "100%",
         minHeight: 36,
-        paddingLeft: spacing.md,
-        paddingRight: spacing.xs,
+        paddingLeft: spacing.sm,
     },
     value: { flexShrink: 1, minWidth: 0 },
 });
