@@ -66,6 +66,14 @@ export const launchAndSync = async (device) => {
     await pressButton("Sync contacts");
 };
 
+export const removeSyncedData = async (device) => {
+    device.fakeApi.setResponse("deleteMatches", null);
+    setMatches(device, []);
+    await pressButton("More options");
+    await pressButton("Remove synced data");
+    await pressButton("Remove");
+};
+
 export const returnFromBackground = async ({ services }) => {
     act(() => services.appState.setState("background"));
     await advanceTime();

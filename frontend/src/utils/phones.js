@@ -8,7 +8,7 @@ const SEPARATORS = /[\s().\-/\u00ad\u200b-\u2015\u202a-\u202e\u2060-\u2069\u2212
 const DIGIT_RUN = /\+?\d+/;
 const SCIENTIFIC_NOTATION = /\d[eE]\+\d/;
 const NANP_COUNTRY_CODE = "1";
-const NANP_NUMBER_LENGTH = 10;
+const NANP_NATIONAL_NUMBER = /^[2-9]\d{9}$/;
 
 /** Unicode encodes each script's digits 0 to 9 as consecutive code points. */
 const convertToAsciiDigit = (digit) => {
@@ -43,7 +43,7 @@ export const normalizePhone = (text, regionCode) => {
     if (new Set(nationalNumber).size === 1) {
         return null;
     }
-    if (countryCallingCode === NANP_COUNTRY_CODE && nationalNumber.length !== NANP_NUMBER_LENGTH) {
+    if (countryCallingCode === NANP_COUNTRY_CODE && !NANP_NATIONAL_NUMBER.test(nationalNumber)) {
         return null;
     }
     return phoneNumber.number;

@@ -5,6 +5,7 @@ import {
     buildMatch,
     createMatchingDevice,
     launchAndSync,
+    removeSyncedData,
     returnFromBackground,
     setMatches,
 } from "@kinvass/dev/testing/matches";
@@ -156,12 +157,8 @@ test("says that claims are kept before it removes the synced data", async () => 
 test("returns to the introduction after the synced data is removed", async () => {
     const device = createMatchingDevice();
     await launchAndSync(device);
-    device.fakeApi.setResponse("deleteMatches", null);
-    setMatches(device, []);
 
-    await pressButton("More options");
-    await pressButton("Remove synced data");
-    await pressButton("Remove");
+    await removeSyncedData(device);
 
     expect(screen.getByText(INTRO_TITLE)).toBeOnTheScreen();
 });

@@ -1,10 +1,11 @@
 import { buildCampaign, buildElection, buildUser } from "@kinvass/dev/testing/builders";
-import { pressButton } from "@kinvass/dev/testing/interactions";
+import { pressButton, pressControl } from "@kinvass/dev/testing/interactions";
 import {
     buildContact,
     createMatchingDevice,
     hashPhone,
     launchAndSync,
+    removeSyncedData,
     returnFromBackground,
 } from "@kinvass/dev/testing/matches";
 import { advanceTime } from "@kinvass/dev/testing/testDevice";
@@ -221,16 +222,15 @@ describe("device storage", () => {
         expect(storedText).not.toContain("Felix");
     });
 
-    test("holds no contact after Remove synced data", async () => {
+    test("holds no contact or match after Remove synced data", async () => {
         const device = createMatchingDevice();
-        device.fakeApi.setResponse("deleteMatches", null);
         await launchAndSync(device);
+        // The list of suggestions stays saved, and no refetch replaces it.
+        await pressControl("radio", "Confirmed");
 
-        await pressButton("More options");
-        await pressButton("Remove synced data");
-        await pressButton("Remove");
+        await removeSyncedData(device);
 
-        expect(await readStoredText(device)).not.toContain("Lena Ruiz");
+        expect(await readStoredText(device)).not.toMatch(/Lena Ruiz|match-voter-1/);
     });
 
     test("holds no contact after the session ends", async () => {

@@ -1,5 +1,6 @@
-import { createSlice } from "@reduxjs/toolkit";
+import { createSlice, original } from "@reduxjs/toolkit";
 import { api } from "../../api";
+import { takeWithinBudget } from "../../utils/storageBudget";
 import { campaignAccessEnded } from "../campaigns/actions";
 
 /**
@@ -11,6 +12,10 @@ import { campaignAccessEnded } from "../campaigns/actions";
  * @property {Record<string, import("./addressBook").ContactReference[]>} contactsByVoterId
  */
 
+// Without a bound, the results of past elections would use the outreach queue's storage.
+const EARLIER_RESULTS_BUDGET_BYTES = 192 * 1024;
+
+// `resultsByElectionId` is ordered newest first.
 const initialState = { isEnabledByCampaignId: {}, resultsByElectionId: {} };
 
 export const contactSyncSlice = createSlice({
@@ -19,7 +24,13 @@ export const contactSyncSlice = createSlice({
     reducers: {
         contactsSynced: (state, { payload: { campaignId, electionId, result } }) => {
             state.isEnabledByCampaignId[campaignId] = true;
-            state.resultsByElectionId[electionId] = result;
+            const earlierResults = Object.entries(original(state).resultsByElectionId).filter(
+                ([id]) => id !== electionId,
+            );
+            state.resultsByElectionId = Object.fromEntries([
+                [electionId, result],
+                ...takeWithinBudget(earlierResults, EARLIER_RESULTS_BUDGET_BYTES),
+            ]);
         },
         contactSyncDisabled: (state, { payload: campaignId }) => {
             delete state.isEnabledByCampaignId[campaignId];
