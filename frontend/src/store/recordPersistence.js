@@ -3,14 +3,23 @@ import { selectUserId, sessionEnded, sessionStarted } from "./session/slice";
 // Change the version when the shape of a record changes. Records of other versions are erased.
 const FORMAT_VERSION = 1;
 
+const listKeys = async (storage, prefix) =>
+    (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
+
 /** Reads the records under `prefix`, and erases every other key of the cache called `name`. */
 const readRecords = async (storage, name, prefix) => {
-    const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(`${name}/`));
+    const keys = await listKeys(storage, `${name}/`);
     const pairs = await storage.multiGet(keys.filter((key) => key.startsWith(prefix)));
     await storage.multiRemove(keys.filter((key) => !key.startsWith(prefix)));
-    return Object.fromEntries(
-        pairs.map(([key, text]) => [key.slice(prefix.length), JSON.parse(text)]),
-    );
+    try {
+        return Object.fromEntries(
+            pairs.map(([key, text]) => [key.slice(prefix.length), JSON.parse(text)]),
+        );
+    } catch {
+        // A corrupt record that no later write replaces would fail every launch.
+        await storage.multiRemove(keys);
+        return {};
+    }
 };
 
 const writeChangedRecords = (storage, prefix, records, storedRecords) => {
@@ -75,8 +84,7 @@ export const registerRecordPersistence = (
         actionCreator: sessionEnded,
         effect: async (action, { extra: { storage } }) => {
             storedRecords = {};
-            const keys = await storage.getAllKeys();
-            await storage.multiRemove(keys.filter((key) => key.startsWith(`${name}/`)));
+            await storage.multiRemove(await listKeys(storage, `${name}/`));
         },
     });
 };

@@ -83,8 +83,8 @@ const registerListeners = (startListening) => {
     });
     startListening({
         predicate: isRelatedMutation,
-        effect: async ({ meta }, { dispatch }) => {
-            const voterId = meta.arg.originalArgs?.voterId;
+        effect: async ({ meta, payload }, { dispatch }) => {
+            const voterId = meta.arg.originalArgs?.voterId ?? payload?.voterId;
             dispatch(voterId ? votersInvalidated([voterId]) : workingSetInvalidated());
             await dispatch(syncWorkingSet());
         },

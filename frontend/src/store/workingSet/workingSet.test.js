@@ -101,6 +101,16 @@ describe("updates", () => {
         expect(listSavedIds()).toEqual(["voter-1", "voter-2"]);
     });
 
+    test("lowers the voter's count after a void of a recently synced entry", async () => {
+        acceptOutreach(device.fakeApi);
+        device.fakeApi.setResponse("voidOutreach", buildEntry());
+        await device.logOutreach();
+
+        await device.dispatchAction(api.endpoints.voidOutreach.initiate({ outreachId: "entry-1" }));
+
+        expect(device.selectState(selectSavedVoter, "voter-1").contactCount).toBe(0);
+    });
+
     test("removes a voter that a live event reports and the server no longer lists", async () => {
         setWorkingSet(device.fakeApi, []);
 
@@ -162,6 +172,17 @@ describe("storage", () => {
         await device.signIn(buildUser({ id: "user-2" }));
 
         expect(listSavedIds()).toEqual([]);
+    });
+
+    test("replaces a corrupt copy at the next download", async () => {
+        await device.services.storage.setItem("workingSet/v1/user-1/7", "{not json");
+        await restartOffline();
+        device.fakeApi.setReachable(true);
+
+        await device.dispatchAction(refreshWorkingSet());
+
+        await restartOffline();
+        expect(listSavedIds()).toEqual(["voter-1"]);
     });
 
     test("reports a failed write, and repeats it at the next download", async () => {
