@@ -48,6 +48,13 @@ const copyQueuedEntry = async (voterIds) => {
     await storage.multiSet(pairs);
 };
 
+/** Runs in the page. Returns the storage keys whose value contains `text`. */
+const findKeysByContent = async (text) => {
+    const { storage } = window.devServices;
+    const pairs = await storage.multiGet(await storage.getAllKeys());
+    return pairs.filter(([, value]) => value.includes(text)).map(([key]) => key);
+};
+
 test("acceptance 6: an offline entry is pending, and syncs on reconnect", async ({
     openApp,
     team,
@@ -124,14 +131,9 @@ test("tells a removed member at the next sync, and erases the cache", async ({ o
     await reconnectServer(page);
 
     await expect(page.getByText("You were removed from this campaign").first()).toBeVisible();
-    const pairs = await page.evaluate(async () => {
-        const { storage } = window.devServices;
-        return storage.multiGet(await storage.getAllKeys());
-    });
-    const electionKeys = pairs
-        .filter(([, text]) => text.includes(team.election.id))
-        .map(([key]) => key);
-    expect(electionKeys).toEqual([expect.stringMatching(/^outreachQueue\//)]);
+    await expect
+        .poll(() => page.evaluate(findKeysByContent, team.election.id))
+        .toEqual([expect.stringMatching(/^outreachQueue\//)]);
 });
 
 test("starts and logs an entry while every request hangs", async ({ openApp, team }) => {
