@@ -25,3 +25,8 @@ jest.mock("@exodus/bytes/encoding-lite.js", () => {
     globalThis.Buffer = nodeBuffer;
     return library;
 });
+
+// Metro resolves this module to its source. The CommonJS build loses the gesture callbacks' worklets.
+jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () =>
+    jest.requireActual("react-native-gesture-handler/src/components/ReanimatedSwipeable"),
+);
