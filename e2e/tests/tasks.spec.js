@@ -168,3 +168,22 @@ test("a handover moves the remaining voters to the recipient's phone", async ({
     await startWork(recipientPage, task.title);
     await expect(getHeading(recipientPage, "1 Alder St")).toBeVisible();
 });
+
+test("the voter list of a long task opens at the current door", async ({ team, openApp }) => {
+    const voters = await team.importVoters(buildStreetRows(200));
+    const { id: taskId, title } = await createTask(team);
+    const { id: voterId } = voters.find(({ firstName }) => firstName === "Voter169");
+    await team.volunteer.sendRequest("POST", "/outreach", {
+        clientId: voterId,
+        voterId,
+        taskId,
+        method: "door",
+        result: "no_answer",
+    });
+    const page = await openApp({ account: team.volunteer, campaign: team.campaign });
+    await startWork(page, title);
+
+    await getButton(page, "Show all voters").click();
+
+    await expect(page.getByRole("dialog").getByText("Voter170 Barlow")).toBeInViewport();
+});

@@ -7,7 +7,7 @@ import { abbreviateName, formatCount } from "./text";
 export const TASK_TYPE_OPTIONS = [
     { value: "calls", label: "Calls", icon: "phone", tone: "tertiary", method: "call" },
     { value: "texts", label: "Texts", icon: "message-text", tone: "secondary", method: "text" },
-    { value: "canvass", label: "Canvass", icon: "door-closed", tone: "primary", method: "door" },
+    { value: "canvass", label: "Canvass", icon: "door", tone: "primary", method: "door" },
     { value: "event", label: "Event", icon: "calendar-star", tone: "warning", method: "in_person" },
     {
         value: "other",

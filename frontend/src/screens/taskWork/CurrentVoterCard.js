@@ -80,6 +80,7 @@ const CurrentVoterCard = ({
                         <TextLink
                             key={housemate.voter.id}
                             onPress={() => onSelectHousemate(housemate)}
+                            style={styles.housemateLink}
                         >
                             {formatVoterName(housemate.voter)}
                         </TextLink>
@@ -102,8 +103,9 @@ const styles = StyleSheet.create({
         columnGap: spacing.md,
         flexDirection: "row",
         flexWrap: "wrap",
-        marginVertical: -spacing.sm,
+        marginBottom: -spacing.sm,
     },
+    housemateLink: { maxWidth: "100%" },
 });
 
 export default CurrentVoterCard;

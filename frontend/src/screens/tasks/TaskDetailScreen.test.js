@@ -1,9 +1,10 @@
 import { buildElection, buildPage, buildVoter } from "@kinvass/dev/testing/builders";
 import { pressButton, pressControl } from "@kinvass/dev/testing/interactions";
+import { emitLiveEvent } from "@kinvass/dev/testing/liveUpdates";
 import { createManagerDevice } from "@kinvass/dev/testing/members";
 import { buildSavedVoter, buildTaskSlot, setWorkingSet } from "@kinvass/dev/testing/outreach";
 import { buildAssignment, buildTask, setTasks } from "@kinvass/dev/testing/tasks";
-import { createTestDevice } from "@kinvass/dev/testing/testDevice";
+import { advanceTime, createTestDevice } from "@kinvass/dev/testing/testDevice";
 import { screen } from "@testing-library/react-native";
 
 const TOM = { userId: "user-2", displayName: "Tom Okafor" };
@@ -120,12 +121,14 @@ test("a task of a closed election is read-only", async () => {
     ).toHaveLength(0);
 });
 
-test("a saved task is not shown after the server answers 404", async () => {
+test("a task that was given to someone else is no longer shown", async () => {
     const device = createTestDevice();
-    setTasks(device.fakeApi, [buildTask()]);
+    await openDetail(device, buildTask());
+    setTasks(device.fakeApi, []);
     device.fakeApi.setError("getTask", { status: 404, errorCode: "not_found" });
 
-    await device.launchApp("TaskDetail", { taskId: "task-1" });
+    await emitLiveEvent(device, { topic: "tasks" });
+    await advanceTime(30_000);
 
     expect(screen.getByText("This task isn't available")).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import { StatusBadge } from "../../components";
 import { findOption } from "../../utils/options";
 import { OUTREACH_RESULT_OPTIONS } from "../../utils/outreach";
+import { formatAddress } from "../../utils/voters";
 import SupportBadge from "../voters/SupportBadge";
 import VoterRow from "../voters/VoterRow";
 
@@ -14,7 +15,12 @@ const renderResult = (voter, result) => {
 
 /** A voter with their `result` in a task, which is null until they are completed. */
 const TaskVoterRow = ({ voter, result, ...rowProps }) => (
-    <VoterRow voter={voter} trailing={renderResult(voter, result)} {...rowProps} />
+    <VoterRow
+        voter={voter}
+        subtitle={formatAddress(voter)}
+        trailing={renderResult(voter, result)}
+        {...rowProps}
+    />
 );
 
 export default TaskVoterRow;

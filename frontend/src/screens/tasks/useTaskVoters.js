@@ -1,3 +1,4 @@
+import { useNavigationState } from "@react-navigation/native";
 import { useDispatch, useSelector } from "react-redux";
 import { taskVoterPagesEndpoint } from "../../api/taskEndpoints";
 import { useCampaign } from "../../hooks/useCampaign";
@@ -15,13 +16,18 @@ export const useTaskVoters = (task, { isCompleted }) => {
     const dispatch = useDispatch();
     const { isManager } = useCampaign();
     const isOnline = useSelector(selectIsOnline);
-    const { omittedVoterCount } = useSelector(selectWorkingSetStatus);
+    const omittedVoterCount = useSelector(
+        (state) => selectWorkingSetStatus(state).omittedVoterCount,
+    );
+    const isWorkScreenOpen = useNavigationState(({ routes }) =>
+        routes.some(({ name }) => name === "TaskWork"),
+    );
     const workList = useWorkList(task);
     const isWorkListWhole = !isManager && omittedVoterCount === 0;
     const pagedQuery = usePagedQuery(
         taskVoterPagesEndpoint,
         { taskId: task.id, isCompleted },
-        { skip: isWorkListWhole && workList.length > 0 },
+        { skip: isWorkScreenOpen || (isWorkListWhole && workList.length > 0) },
     );
 
     const usesWorkList = isWorkListWhole || (!isOnline && !pagedQuery.data);

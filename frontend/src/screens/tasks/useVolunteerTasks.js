@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { taskPagesEndpoint } from "../../api/taskEndpoints";
 import { useCampaign } from "../../hooks/useCampaign";
 import { useMyTasks } from "../../hooks/useMyTasks";
@@ -11,10 +12,12 @@ import { usePullToRefresh } from "../../hooks/usePullToRefresh";
 export const useVolunteerTasks = () => {
     const { election } = useCampaign();
     const myTasksQuery = useMyTasks();
+    const isFocused = useIsFocused();
+    // While the tab is covered, the saved page stays on it and sent entries cause no refetch.
     const pagedQuery = usePagedQuery(
         taskPagesEndpoint,
         { electionId: election.id },
-        { isSaved: true },
+        { isSaved: true, skip: !isFocused },
     );
 
     const refetch = () => {
