@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useRef, useState } from "react";
 import { useWindowDimensions } from "react-native";
+import Toast from "react-native-toast-message";
 import { HeaderAction, NoticeBanner, Screen, ScreenHeader } from "../../components";
 import { useCampaign } from "../../hooks/useCampaign";
 import { useStableCallback } from "../../hooks/useStableCallback";
@@ -70,6 +71,12 @@ const WorkSession = ({ task, workList, unsavedCount }) => {
         navigation.navigate(screenName, { voterId: voter.id, taskId: task.id, ...params });
     };
 
+    const openList = () => {
+        // The Undo toast would cover rows in the middle of the sheet.
+        Toast.hide();
+        setIsListVisible(true);
+    };
+
     // Stable handlers keep ResultPanel from re-rendering on each tap.
     const handleResultPress = useStableCallback((outcome) =>
         runGuarded(() => recordOutcome(outcome)),
@@ -121,11 +128,7 @@ const WorkSession = ({ task, workList, unsavedCount }) => {
     );
     const actions = <TapLock isLocked={isLocked}>{buttons}</TapLock>;
     const listAction = (
-        <HeaderAction
-            icon="format-list-bulleted"
-            label="Show all voters"
-            onPress={() => setIsListVisible(true)}
-        />
+        <HeaderAction icon="format-list-bulleted" label="Show all voters" onPress={openList} />
     );
 
     return (
