@@ -41,6 +41,9 @@ const getBackoffMs = (failedAttemptCount) =>
 const selectIsAttemptNeeded = (state) =>
     Boolean(selectUserId(state) && (selectNextSendableEntry(state) || !selectIsQueueLoaded(state)));
 
+const selectHasPendingEntries = (state) =>
+    selectLocalEntries(state).some((entry) => entry.syncState === "pending");
+
 const selectSyncedEntries = (state) =>
     selectLocalEntries(state).filter((entry) => entry.syncState === "synced");
 
@@ -61,14 +64,17 @@ const endHoldAfterTimeout = async ({ payload: { entries, holdMs } }, { condition
     }
 };
 
-/** Refetches once per run of the sender, and removes the synced entries after that refetch. */
+/**
+ * Refetches when no entry is pending or an attempt fails, so that a backlog or a quick series of
+ * taps causes one refetch. Removes the synced entries after that refetch.
+ */
 const refetchAfterSync = async (action, listenerApi) => {
     const { cancelActiveListeners, condition, delay, dispatch, getState } = listenerApi;
     cancelActiveListeners();
-    if (selectNextSendableEntry(getState())) {
+    if (selectHasPendingEntries(getState())) {
         await condition(
             (nextAction, state) =>
-                attemptFailed.match(nextAction) || !selectNextSendableEntry(state),
+                attemptFailed.match(nextAction) || !selectHasPendingEntries(state),
         );
     }
     dispatch(api.util.invalidateTags(getAffectedTags(["outreach"])));
