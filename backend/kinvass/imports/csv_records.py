@@ -1,18 +1,20 @@
 """Conversion of an uploaded file to CSV records."""
 
+import codecs
 import csv
 import re
 from collections.abc import Iterator
+from io import TextIOWrapper
 from itertools import count
+from typing import BinaryIO, TextIO
 
 from charset_normalizer import from_bytes
 
 from kinvass.errors import InvalidInputError
 
-ENCODINGS = ["utf_8", "utf_16", "cp1252"]
+CHUNK_SIZE = 256 * 1024
 # Below csv.field_size_limit(). It bounds the memory that one record can take.
 MAX_RECORD_LENGTH = 100_000
-LINE = re.compile(r"[^\r\n]*(?:\r\n?|\n|\Z)")
 NUL_IN_FIRST_LINE = re.compile(r"[^\r\n\0]*+\0")
 FILE_KINDS_BY_SIGNATURE = {
     b"PK\x03\x04": "a workbook or a ZIP file",
@@ -27,30 +29,27 @@ class InvalidFileError(InvalidInputError):
     error_code = "invalid_file"
 
 
-def decode_file(content: bytes) -> str:
-    for signature, file_kind in FILE_KINDS_BY_SIGNATURE.items():
-        if content.startswith(signature):
-            raise InvalidFileError(f"This is {file_kind}, not a CSV file. {SAVE_AS_CSV_ADVICE}")
-    decoded_file = from_bytes(content, cp_isolation=ENCODINGS).best()
-    if decoded_file is None or NUL_IN_FIRST_LINE.match(str(decoded_file)):
-        raise InvalidFileError(f"This file isn't text that Kinvass can read. {SAVE_AS_CSV_ADVICE}")
-    return str(decoded_file)
+def open_text_file(file: BinaryIO) -> TextIO:
+    """Decode `file` as it is read. As one string, it could take four times its size in memory."""
+    encoding = _detect_encoding(file)
+    file.seek(0)
+    return TextIOWrapper(file, encoding, newline="")
 
 
-def parse_records(text: str, delimiter: str) -> Iterator[list[str]]:
-    """Yield every record of `text`, empty ones included."""
+def parse_records(text_file: TextIO, delimiter: str) -> Iterator[list[str]]:
+    """Yield every record of `text_file`, empty ones included."""
     record_text = ""
 
     def generate_lines() -> Iterator[str]:
         nonlocal record_text
-        for match in LINE.finditer(text):
-            record_text += match.group()
+        while line := text_file.readline(MAX_RECORD_LENGTH + 1):
+            record_text += line
             if len(record_text) > MAX_RECORD_LENGTH:
                 raise InvalidFileError(
                     f"Row {row_number:,} has more than {MAX_RECORD_LENGTH:,} characters. "
                     'Check it for a quotation mark (") that is never closed.'
                 )
-            yield match.group()
+            yield line
 
     reader = csv.reader(generate_lines(), delimiter=delimiter, skipinitialspace=True, strict=True)
     for row_number in count(1):
@@ -61,6 +60,44 @@ def parse_records(text: str, delimiter: str) -> Iterator[list[str]]:
             return
         except csv.Error:
             yield _parse_line_with_stray_quotes(record_text, delimiter, row_number)
+
+
+def _detect_encoding(file: BinaryIO) -> str:
+    head = file.read(CHUNK_SIZE)
+    for signature, file_kind in FILE_KINDS_BY_SIGNATURE.items():
+        if head.startswith(signature):
+            raise InvalidFileError(f"This is {file_kind}, not a CSV file. {SAVE_AS_CSV_ADVICE}")
+
+    is_utf_16 = head.startswith((codecs.BOM_UTF16_LE, codecs.BOM_UTF16_BE))
+    unicode_encoding = "utf_16" if is_utf_16 else "utf_8_sig"
+    if not NUL_IN_FIRST_LINE.match(head.decode(unicode_encoding, errors="replace")):
+        if _is_decodable(file, unicode_encoding):
+            return unicode_encoding
+        if not is_utf_16 and _is_windows_1252(file):
+            return "cp1252"
+    raise InvalidFileError(f"This file isn't text that Kinvass can read. {SAVE_AS_CSV_ADVICE}")
+
+
+def _is_windows_1252(file: BinaryIO) -> bool:
+    """Nearly any bytes decode as Windows-1252, so the decoded text must also be plausible."""
+    sample = next(chunk for chunk in _read_chunks(file) if not chunk.isascii())
+    is_plausible = from_bytes(sample, cp_isolation=["cp1252"]).best() is not None
+    return is_plausible and _is_decodable(file, "cp1252")
+
+
+def _is_decodable(file: BinaryIO, encoding: str) -> bool:
+    try:
+        for _ in codecs.iterdecode(_read_chunks(file), encoding):
+            pass
+    except UnicodeDecodeError:
+        return False
+    return True
+
+
+def _read_chunks(file: BinaryIO) -> Iterator[bytes]:
+    file.seek(0)
+    while chunk := file.read(CHUNK_SIZE):
+        yield chunk
 
 
 def _parse_line_with_stray_quotes(record_text: str, delimiter: str, row_number: int) -> list[str]:

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from itertools import islice
 from typing import BinaryIO
 
-from kinvass.imports.csv_records import InvalidFileError, decode_file, parse_records
+from kinvass.imports.csv_records import InvalidFileError, open_text_file, parse_records
 from kinvass.imports.issues import IssueLog
 from kinvass.imports.schemas import MAX_COLUMN_COUNT, CsvLayout, IssueReason
 
@@ -44,7 +44,7 @@ def read_table(
     file: BinaryIO, *, layout: CsvLayout, column_indexes: list[int], issue_log: IssueLog
 ) -> CsvTable:
     """Return the cells at `column_indexes` of each non-empty row below the header."""
-    records = _number_records(parse_records(decode_file(file.read()), layout.delimiter))
+    records = _number_records(parse_records(open_text_file(file), layout.delimiter))
     header: list[str] = []
     if layout.header_row_index is not None:
         _, header = next(islice(records, layout.header_row_index, None), (0, []))

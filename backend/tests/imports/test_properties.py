@@ -5,7 +5,7 @@ import pytest
 from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
 
-from kinvass.imports.csv_records import decode_file, parse_records
+from kinvass.imports.csv_records import open_text_file, parse_records
 from tests.support.builders import Team
 from tests.support.imports import import_lines, list_stored_voters, upload_file
 
@@ -36,11 +36,12 @@ colliding_rows = st.lists(
 
 @given(st.lists(st.lists(st.text(), min_size=1), min_size=1), delimiters, line_endings)
 def test_quoted_cells_survive_any_dialect(records, delimiter, line_ending):
-    output = io.StringIO()
+    output = io.StringIO(newline="")
     dialect = {"delimiter": delimiter, "lineterminator": line_ending, "quoting": csv.QUOTE_ALL}
     csv.writer(output, **dialect).writerows(records)
+    output.seek(0)
 
-    assert list(filter(None, parse_records(output.getvalue(), delimiter))) == records
+    assert list(filter(None, parse_records(output, delimiter))) == records
 
 
 @pytest.mark.parametrize("encoding", ["utf-8", "utf-8-sig", "utf-16", "cp1252"])
@@ -48,7 +49,7 @@ def test_quoted_cells_survive_any_dialect(records, delimiter, line_ending):
 def test_names_survive_the_encoding(encoding, names, delimiter, empty_cell_count):
     text = "".join(f"{name}{delimiter * empty_cell_count}\r\n" for name in ["Last name", *names])
 
-    assert decode_file(text.encode(encoding)) == text
+    assert open_text_file(io.BytesIO(text.encode(encoding))).read() == text
 
 
 @database_settings

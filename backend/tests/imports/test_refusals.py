@@ -100,3 +100,18 @@ def test_failure_after_the_insert_writes_nothing(team, monkeypatch):
     with pytest.raises(RuntimeError):
         import_lines(team, "lastName", "Abbott")
     assert list_stored_voters(team) == []
+
+
+@pytest.mark.parametrize(
+    "content",
+    [
+        "name\nПетров\nИванов\n".encode("cp1251") * 5,
+        "name\nMuñoz\n".encode() * 50 + "Zoë\n".encode("cp1252"),
+        "name\nAbbott\n".encode("utf-16-le"),
+    ],
+    ids=["windows-1251", "mixed encodings", "utf-16 without a byte order mark"],
+)
+def test_unsupported_encoding_is_refused(team, content):
+    response = upload_file(team.manager, team.election, content, columnMapping={"lastName": [0]})
+
+    assert "isn't text" in response.json()["message"]
