@@ -10,6 +10,8 @@ from dataclasses import dataclass
 from tests.support.concurrency import wait_until
 
 LOOPBACK_ADDRESS = "127.0.0.1"
+# The options of docs/deployment.md.
+UVICORN_OPTIONS = ["--timeout-keep-alive", "75", "--ws-max-size", "4096"]
 
 
 @dataclass
@@ -37,8 +39,9 @@ def run_server_process(settings, *, port=None, log_file=subprocess.DEVNULL):
         "SECRET_KEY": settings.secret_key.get_secret_value(),
         "SMTP_URL": str(settings.smtp_url),
         "MAIL_FROM": settings.mail_from,
+        "RATE_LIMIT_STORAGE_URL": settings.rate_limit_storage_url,
     }
-    arguments = ["kinvass.main:create_app", "--factory", "--port", str(port)]
+    arguments = ["kinvass.main:create_app", "--factory", "--port", str(port), *UVICORN_OPTIONS]
     with subprocess.Popen(
         [sys.executable, "-m", "uvicorn", *arguments],
         env=environment,
