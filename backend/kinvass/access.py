@@ -9,12 +9,33 @@ Exclusive locks use `key_share=True` (FOR NO KEY UPDATE), which does not block f
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, bindparam, select
 from sqlalchemy.orm import Session
 
 from kinvass.campaigns.models import Campaign, Membership, MembershipStatus, Role
 from kinvass.elections.models import Election, ElectionStatus
 from kinvass.errors import ConflictError, ForbiddenError, NotFoundError
+
+SELECT_CAMPAIGN_ACCESS = (
+    select(Campaign, Membership)
+    .join(Membership)
+    .where(Campaign.id == bindparam("campaign_id"), Membership.user_id == bindparam("user_id"))
+    .execution_options(populate_existing=True)
+)
+SELECT_ELECTION_ACCESS = (
+    select(Campaign, Membership, Election)
+    .join_from(Campaign, Membership)
+    .join_from(Campaign, Election)
+    .where(Election.id == bindparam("election_id"), Membership.user_id == bindparam("user_id"))
+    .execution_options(populate_existing=True)
+)
+LOCK_MEMBERSHIP = SELECT_ELECTION_ACCESS.with_for_update(of=Membership, key_share=True)
+LOCK_ELECTION_FOR_SHARE = (
+    select(Election)
+    .where(Election.id == bindparam("election_id"))
+    .with_for_update(read=True)
+    .execution_options(populate_existing=True)
+)
 
 
 @dataclass(frozen=True)
@@ -37,12 +58,8 @@ class ElectionAccess(CampaignAccess):
 
 
 def get_campaign_access(session: Session, *, user_id: UUID, campaign_id: UUID) -> CampaignAccess:
-    row = session.execute(
-        select(Campaign, Membership)
-        .join(Membership)
-        .where(Campaign.id == campaign_id, Membership.user_id == user_id)
-        .execution_options(populate_existing=True)
-    ).one_or_none()
+    parameters = {"user_id": user_id, "campaign_id": campaign_id}
+    row = session.execute(SELECT_CAMPAIGN_ACCESS, parameters).one_or_none()
     if row is None:
         raise NotFoundError
     access = CampaignAccess(*row)
@@ -60,16 +77,14 @@ def lock_campaign_access(session: Session, *, user_id: UUID, campaign_id: UUID) 
 
 
 def get_election_access(session: Session, *, user_id: UUID, election_id: UUID) -> ElectionAccess:
-    return _load_election_access(session, _select_election_access(user_id, election_id))
+    return _load_election_access(session, SELECT_ELECTION_ACCESS, user_id, election_id)
 
 
 def lock_election_access(session: Session, *, user_id: UUID, election_id: UUID) -> ElectionAccess:
     """Serialize the member's writes, and block their removal and a change of election status."""
-    statement = _select_election_access(user_id, election_id)
-    access = _load_election_access(
-        session, statement.with_for_update(of=Membership, key_share=True)
-    )
-    session.refresh(access.election, with_for_update={"read": True})
+    access = _load_election_access(session, LOCK_MEMBERSHIP, user_id, election_id)
+    # This refreshes `access.election`.
+    session.execute(LOCK_ELECTION_FOR_SHARE, {"election_id": election_id}).one()
     return access
 
 
@@ -100,22 +115,13 @@ def require_unclosed_election(election: Election) -> None:
         )
 
 
-def _select_election_access(
-    user_id: UUID, election_id: UUID
-) -> Select[Campaign, Membership, Election]:
-    return (
-        select(Campaign, Membership, Election)
-        .join_from(Campaign, Membership)
-        .join_from(Campaign, Election)
-        .where(Election.id == election_id, Membership.user_id == user_id)
-        .execution_options(populate_existing=True)
-    )
-
-
 def _load_election_access(
-    session: Session, statement: Select[Campaign, Membership, Election]
+    session: Session,
+    statement: Select[Campaign, Membership, Election],
+    user_id: UUID,
+    election_id: UUID,
 ) -> ElectionAccess:
-    row = session.execute(statement).one_or_none()
+    row = session.execute(statement, {"user_id": user_id, "election_id": election_id}).one_or_none()
     if row is None:
         raise NotFoundError
     access = ElectionAccess(*row)

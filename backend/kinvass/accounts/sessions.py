@@ -4,7 +4,7 @@ from datetime import timedelta
 from uuid import UUID
 
 import jwt
-from sqlalchemy import ColumnElement, delete, select, update
+from sqlalchemy import ColumnElement, bindparam, delete, select, update
 from sqlalchemy.orm import Session
 
 from kinvass.accounts.autonomous_transaction import begin_autonomous_transaction
@@ -21,6 +21,7 @@ SESSION_IDLE_TIMEOUT = timedelta(days=30)
 # Limits the writes to `last_used_at` to one per interval.
 LAST_USED_UPDATE_INTERVAL = timedelta(hours=1)
 INVALID_SESSION_MESSAGE = "You were signed out. Sign in again."
+SELECT_USER_SESSION = select(UserSession).where(UserSession.id == bindparam("session_id"))
 
 
 def start_session(session: Session, *, user: User, settings: Settings) -> SessionResponse:
@@ -46,7 +47,7 @@ def authenticate_token(session: Session, *, token: str, settings: Settings) -> U
         raise UnauthorizedError(INVALID_SESSION_MESSAGE) from error
 
     now = get_now()
-    user_session = session.get(UserSession, UUID(claims["sid"]))
+    user_session = session.scalar(SELECT_USER_SESSION, {"session_id": UUID(claims["sid"])})
     if user_session is None or now - user_session.last_used_at > SESSION_IDLE_TIMEOUT:
         raise UnauthorizedError(INVALID_SESSION_MESSAGE)
     if now - user_session.last_used_at > LAST_USED_UPDATE_INTERVAL:

@@ -3,7 +3,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import Session
 
 from kinvass.events.schemas import Event, EventEnvelope, EventTopic
@@ -12,6 +12,7 @@ EVENT_CHANNEL = "kinvass_events"
 # Two lists of this many UUIDs fit in NOTIFY's payload limit of 8,000 bytes.
 MAX_IDS_PER_LIST = 90
 ORIGIN_INFO_KEY = "origin_session_id"
+NOTIFY = select(func.pg_notify(EVENT_CHANNEL, bindparam("payload")))
 
 
 def set_event_origin(session: Session, *, user_session_id: UUID) -> None:
@@ -67,4 +68,4 @@ def _send_to_users(
 
 def _send_envelope(session: Session, envelope: EventEnvelope) -> None:
     envelope.origin_session_id = session.info.get(ORIGIN_INFO_KEY)
-    session.execute(select(func.pg_notify(EVENT_CHANNEL, envelope.model_dump_json())))
+    session.execute(NOTIFY, {"payload": envelope.model_dump_json()})

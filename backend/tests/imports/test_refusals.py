@@ -105,7 +105,7 @@ def test_failure_after_the_insert_writes_nothing(team, monkeypatch):
 @pytest.mark.parametrize(
     "content",
     [
-        "name\nПетров\nИванов\n".encode("cp1251") * 5,
+        "\n".join(["name", *["Петров", "Иванов"] * 5]).encode("cp1251"),
         "name\nMuñoz\n".encode() * 50 + "Zoë\n".encode("cp1252"),
         "name\nAbbott\n".encode("utf-16-le"),
     ],
