@@ -14,6 +14,7 @@ import { createFakePush } from "./push";
 import { createFakeScreenPrivacy } from "./screenPrivacy";
 import { createFakeSecureStorage } from "./secureStorage";
 import { createFakeSharing } from "./sharing";
+import { createFakeSplashScreen } from "./splashScreen";
 import { createFakeStorage } from "./storage";
 
 const requireOverride = (serviceName) => () => {
@@ -47,6 +48,7 @@ export const createFakeServices = (overrides = {}) => ({
     screenPrivacy: createFakeScreenPrivacy(),
     secureStorage: createFakeSecureStorage(),
     sharing: createFakeSharing(),
+    splashScreen: createFakeSplashScreen(),
     storage: createFakeStorage(),
     ...overrides,
 });

@@ -1,30 +1,45 @@
-import { Portal } from "react-native-paper";
-import { ScreenBannerContext, ToastHost } from "./components";
+import { useEffect } from "react";
+import { useSelector } from "react-redux";
+import { OverlayHost, ScreenBannerContext, ToastHost } from "./components";
+import { useServices } from "./hooks/useServices";
 import { useStartup } from "./hooks/useStartup";
 import NavigationRoot from "./navigation/NavigationRoot";
 import { useDeepLinks } from "./navigation/useDeepLinks";
 import LockGate from "./screens/lock/LockGate";
 import SyncBanner from "./screens/outreach/SyncBanner";
+import { selectIsContentHidden } from "./store/lock/slice";
 
 const SCREEN_BANNER = <SyncBanner />;
 
 const AppContent = () => {
+    const { splashScreen } = useServices();
+    const isContentHidden = useSelector(selectIsContentHidden);
     const isStarted = useStartup();
     useDeepLinks(isStarted);
+
+    useEffect(() => {
+        if (isStarted) {
+            splashScreen.hide();
+        }
+    }, [splashScreen, isStarted]);
+
     if (!isStarted) {
         return null;
     }
 
-    // Dialogs, sheets and toasts render inside LockGate, so that the lock covers them.
+    // Dialogs, sheets and toasts render inside LockGate, so that the lock covers them. The outer
+    // host is for the lock screen's own dialog.
     return (
-        <LockGate>
-            <Portal.Host>
-                <ScreenBannerContext value={SCREEN_BANNER}>
-                    <NavigationRoot />
-                </ScreenBannerContext>
-            </Portal.Host>
-            <ToastHost />
-        </LockGate>
+        <OverlayHost>
+            <LockGate>
+                <OverlayHost>
+                    <ScreenBannerContext value={SCREEN_BANNER}>
+                        <NavigationRoot />
+                    </ScreenBannerContext>
+                </OverlayHost>
+                <ToastHost isHidden={isContentHidden} />
+            </LockGate>
+        </OverlayHost>
     );
 };
 

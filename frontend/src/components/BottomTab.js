@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
-import { Text, useTheme } from "react-native-paper";
+import { useTheme } from "react-native-paper";
 import { radius, spacing } from "../theme";
+import FittedText from "./FittedText";
 import Touchable from "./Touchable";
 
 /** One tab of BottomTabs. `renderIcon` has the signature of the `tabBarIcon` option. */
@@ -25,15 +26,13 @@ const BottomTab = ({ label, renderIcon, isSelected, onPress }) => {
             >
                 {renderIcon?.({ focused: isSelected, color, size: 24 })}
             </View>
-            <Text
+            <FittedText
                 variant="bodySmall"
-                adjustsFontSizeToFit
-                numberOfLines={1}
                 maxFontSizeMultiplier={1.3}
                 style={[isSelected && styles.selectedLabel, { color }]}
             >
                 {label}
-            </Text>
+            </FittedText>
         </Touchable>
     );
 };

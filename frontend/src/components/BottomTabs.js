@@ -1,8 +1,11 @@
 import { BottomTabBarHeightCallbackContext } from "@react-navigation/bottom-tabs";
 import { useContext } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import BottomTab from "./BottomTab";
+
+// VoiceOver announces tabs only under "tabbar", a role that Android rejects.
+const TAB_BAR_ROLE = Platform.OS === "ios" ? { accessibilityRole: "tabbar" } : { role: "tablist" };
 
 /**
  * The tab bar, passed as `tabBar={(props) => <BottomTabs {...props} />}`. It reads the screen
@@ -25,7 +28,7 @@ const BottomTabs = ({ state, descriptors, navigation, insets }) => {
 
     return (
         <View
-            role="tablist"
+            {...TAB_BAR_ROLE}
             onLayout={(event) => setTabBarHeight?.(event.nativeEvent.layout.height)}
             style={[
                 styles.bar,

@@ -1,9 +1,17 @@
-import { StyleSheet } from "react-native";
+import { useEffect } from "react";
+import { AccessibilityInfo, StyleSheet } from "react-native";
 import { Text, useTheme } from "react-native-paper";
 
 /** The validation message under a field. It renders nothing without `message`. */
 const FieldError = ({ message, style }) => {
     const { colors } = useTheme();
+
+    // iOS has no live regions.
+    useEffect(() => {
+        if (message) {
+            AccessibilityInfo.announceForAccessibility(message);
+        }
+    }, [message]);
 
     if (!message) {
         return null;
@@ -12,7 +20,6 @@ const FieldError = ({ message, style }) => {
     return (
         <Text
             role="alert"
-            aria-live="polite"
             variant="bodyMedium"
             style={[styles.message, { color: colors.error }, style]}
         >

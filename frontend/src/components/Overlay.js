@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent, useLayoutEffect } from "react";
+import { NavigationContext } from "@react-navigation/native";
+import { useContext, useEffect, useEffectEvent, useLayoutEffect } from "react";
 import {
     BackHandler,
     Keyboard,
@@ -10,16 +11,19 @@ import {
 import { Portal, useTheme } from "react-native-paper";
 import Animated, { FadeIn } from "react-native-reanimated";
 import { TRANSITION_DURATION_MS } from "../theme";
+import { getScreenReaderProps, useOverlayRegistration } from "./OverlayHost";
 
 /**
  * The modal layer of BottomSheet and ConfirmDialog. It calls `onDismiss` on a backdrop press, on
- * Android back and on the VoiceOver escape gesture.
+ * Android back, on the VoiceOver escape gesture and when its screen loses focus.
  *
  * It uses a Portal because a native Modal would appear above the biometric lock. `children` can
- * therefore read only the contexts that are provided above the Portal host.
+ * therefore read only the contexts that are provided above OverlayHost.
  */
 const Overlay = ({ label, onDismiss, keyboardVerticalOffset, style, children }) => {
     const { colors } = useTheme();
+    const navigation = useContext(NavigationContext);
+    const isCovered = useOverlayRegistration();
 
     // A layout effect runs before the Portal mounts `children`, so their `autoFocus` still applies.
     useLayoutEffect(() => {
@@ -37,6 +41,10 @@ const Overlay = ({ label, onDismiss, keyboardVerticalOffset, style, children }) 
         return () => subscription.remove();
     }, []);
 
+    // A notification or a link can open another screen, which the overlay would otherwise cover.
+    const handleBlur = useEffectEvent(() => onDismiss());
+    useEffect(() => navigation?.addListener("blur", handleBlur), [navigation]);
+
     return (
         // Outlined fields fill themselves with `colors.background`, which must match the overlay.
         <Portal theme={{ colors: { background: colors.surface } }}>
@@ -46,6 +54,7 @@ const Overlay = ({ label, onDismiss, keyboardVerticalOffset, style, children }) 
                 aria-label={label}
                 onAccessibilityEscape={onDismiss}
                 style={StyleSheet.absoluteFill}
+                {...getScreenReaderProps(isCovered)}
             >
                 <Animated.View
                     entering={FadeIn.duration(TRANSITION_DURATION_MS)}

@@ -1,10 +1,11 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { useContext, useState } from "react";
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { spacing } from "../theme";
 import { FLOATING_ACTION_INSET } from "./FloatingAction";
+import FormScrollView from "./FormScrollView";
 import ScreenBannerContext from "./ScreenBannerContext";
 import ThemedRefreshControl from "./ThemedRefreshControl";
 import { usePublishToastOffset } from "./toastOffset";
@@ -63,9 +64,8 @@ const Screen = ({
             </View>
             <View style={styles.fill}>
                 {isScrollable ? (
-                    <ScrollView
+                    <FormScrollView
                         ref={scrollRef}
-                        keyboardShouldPersistTaps="handled"
                         refreshControl={
                             onRefresh ? (
                                 <ThemedRefreshControl
@@ -81,7 +81,7 @@ const Screen = ({
                         ]}
                     >
                         {children}
-                    </ScrollView>
+                    </FormScrollView>
                 ) : (
                     <View
                         style={[

@@ -1,6 +1,7 @@
 import { StyleSheet, useWindowDimensions } from "react-native";
-import { Text, useTheme } from "react-native-paper";
+import { useTheme } from "react-native-paper";
 import { NARROW_WINDOW_WIDTH, spacing } from "../theme";
+import FittedText from "./FittedText";
 import SecondaryText from "./SecondaryText";
 import SurfaceCard from "./SurfaceCard";
 
@@ -18,14 +19,12 @@ const StatTile = ({ value, label, tone, onPress }) => {
             onPress={onPress}
             style={[styles.tile, isNarrow && styles.narrowTile]}
         >
-            <Text
+            <FittedText
                 variant="titleLarge"
-                adjustsFontSizeToFit
-                numberOfLines={1}
                 style={[!isNarrow && styles.value, tone && { color: tones[tone].foreground }]}
             >
                 {displayValue}
-            </Text>
+            </FittedText>
             <SecondaryText variant={isNarrow ? "bodySmall" : "bodyMedium"}>{label}</SecondaryText>
         </SurfaceCard>
     );
@@ -34,7 +33,7 @@ const StatTile = ({ value, label, tone, onPress }) => {
 const styles = StyleSheet.create({
     tile: { flexGrow: 1, gap: 0, paddingHorizontal: spacing.md, paddingVertical: 10 },
     narrowTile: { paddingHorizontal: spacing.sm },
-    value: { fontSize: 22, lineHeight: 26 },
+    value: { fontSize: 22, minHeight: 26 },
 });
 
 export default StatTile;

@@ -2,7 +2,6 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { TextInput, useTheme } from "react-native-paper";
 import { MIN_TOUCH_SIZE } from "../theme";
-import AppIcon from "./AppIcon";
 import FieldFooter from "./FieldFooter";
 
 /**
@@ -31,12 +30,8 @@ const TextField = ({
         autoCorrect: false,
         right: (
             <TextInput.Icon
-                icon={() => (
-                    <AppIcon
-                        name={isPasswordVisible ? "eye-off-outline" : "eye-outline"}
-                        color={errorMessage ? colors.error : colors.onSurfaceVariant}
-                    />
-                )}
+                icon={isPasswordVisible ? "eye-off-outline" : "eye-outline"}
+                color={errorMessage ? colors.error : colors.onSurfaceVariant}
                 accessibilityLabel={isPasswordVisible ? "Hide password" : "Show password"}
                 forceTextInputFocus={false}
                 onPress={() => setIsPasswordVisible(!isPasswordVisible)}

@@ -10,6 +10,7 @@ import {
     ListRow,
     OptionSheet,
     OverflowMenu,
+    OverlayHost,
     ProgressMeter,
     QueryContent,
     Screen,
@@ -22,7 +23,11 @@ import {
 } from ".";
 
 const renderWithTheme = (element) =>
-    render(<PaperProvider theme={lightTheme}>{element}</PaperProvider>);
+    render(
+        <PaperProvider theme={lightTheme}>
+            <OverlayHost>{element}</OverlayHost>
+        </PaperProvider>,
+    );
 
 const pressControl = (role, name) => fireEvent.press(screen.getByRole(role, { name }));
 

@@ -20,7 +20,7 @@ const Stack = createNativeStackNavigator();
 // The first route of each list is the initial one.
 const SIGNED_OUT_ROUTES = [...AUTH_ROUTES, ...LEGAL_ROUTES];
 const SIGNED_IN_ROUTES = [...CAMPAIGNS_ROUTES, ...SETTINGS_ROUTES, ...LEGAL_ROUTES];
-const SELECTED_CAMPAIGN_ROUTES = [
+export const SELECTED_CAMPAIGN_ROUTES = [
     { name: "CampaignTabs", component: CampaignTabs },
     ...DASHBOARD_ROUTES,
     ...ELECTIONS_ROUTES,

@@ -14,11 +14,13 @@ import { createPushService } from "./push";
 import { screenPrivacy } from "./screenPrivacy";
 import { secureStorage } from "./secureStorage";
 import { sharing } from "./sharing";
+import { createSplashScreenService } from "./splashScreen";
 import { storage } from "./storage";
 
 /**
  * Creates the `services` object that `App` takes. Each module documents its own interface. Call it
- * once per process: it configures NetInfo and notifications, and deletes cached files.
+ * once per process: it configures NetInfo and notifications, deletes cached files and keeps the
+ * splash screen visible.
  *
  * @param {{ serverUrl: string }} options The API's base URL, without a trailing slash.
  */
@@ -43,5 +45,6 @@ export const createDeviceServices = ({ serverUrl }) => ({
     screenPrivacy,
     secureStorage,
     sharing,
+    splashScreen: createSplashScreenService(),
     storage,
 });
