@@ -13,6 +13,8 @@ from sqlalchemy.orm import Session, sessionmaker
 
 POOL_SIZE = 15
 LOCK_TIMEOUT_MS = 8000
+# The default random_page_cost assumes a spinning disk, and prefers table scans to index lookups.
+PLANNER_OPTIONS = "-c random_page_cost=1.1 -c jit=off"
 
 
 class Database:
@@ -24,7 +26,7 @@ class Database:
             # Bound parameters hold voter data and phone hashes, which must not reach the log.
             hide_parameters=True,
             connect_args={
-                "options": f"-c lock_timeout={LOCK_TIMEOUT_MS} -c timezone=UTC -c jit=off"
+                "options": f"-c lock_timeout={LOCK_TIMEOUT_MS} -c timezone=UTC {PLANNER_OPTIONS}"
             },
         )
         self.session_factory = sessionmaker(self.engine, expire_on_commit=False)

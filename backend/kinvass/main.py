@@ -1,6 +1,7 @@
 """The application factory: `uvicorn kinvass.main:create_app --factory`."""
 
 import gc
+import sys
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -82,6 +83,14 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     app.state.settings = settings
     app.state.database = Database(settings.database_url)
     app.state.rate_limiter = RateLimiter(settings.rate_limit_storage_url)
+    _tune_interpreter()
+    return app
+
+
+def _tune_interpreter() -> None:
     # Exclude the loaded modules from full collections, each of which otherwise takes over 100 ms.
     gc.freeze()
-    return app
+    # At the default of 700 allocations, an import spends a fifth of its time in collections.
+    gc.set_threshold(50_000)
+    # While an import parses, other requests wait this long for the GIL after each database call.
+    sys.setswitchinterval(0.0005)

@@ -7,7 +7,7 @@ from collections import defaultdict
 from uuid import UUID
 
 from limits import RateLimitItemPerDay
-from sqlalchemy import ARRAY, LargeBinary, Uuid, func, literal, select
+from sqlalchemy import ColumnElement, and_, func, literal, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -39,9 +39,12 @@ def look_up_matches(
     rate_limiter.consume_quota(DAILY_HASH_RULE, user_id, cost=len(body.phone_hashes))
 
     phone_hashes = [bytes.fromhex(phone_hash) for phone_hash in body.phone_hashes]
-    voter_ids_by_hash = _find_voter_ids(session, access=access, phone_hashes=set(phone_hashes))
-    matched_ids = [voter_id for voter_ids in voter_ids_by_hash.values() for voter_id in voter_ids]
-    new_match_count = _insert_suggestions(session, access=access, voter_ids=matched_ids)
+    is_match = _build_match_condition(access.election.id, set(phone_hashes))
+    voter_ids_by_hash = defaultdict(list)
+    for phone_hash, voter_id in session.execute(select(Voter.phone_hash, Voter.id).where(is_match)):
+        voter_ids_by_hash[phone_hash].append(voter_id)
+
+    new_match_count = _insert_suggestions(session, access=access, is_match=is_match)
     if new_match_count > 0:
         publish_match_event(session, user_id=user_id, campaign_id=access.campaign.id)
         if body.should_notify:
@@ -51,22 +54,16 @@ def look_up_matches(
     )
 
 
-def _find_voter_ids(
-    session: Session, *, access: ElectionAccess, phone_hashes: set[bytes]
-) -> dict[bytes, list[UUID]]:
-    submitted_hash = func.unnest(literal(list(phone_hashes), ARRAY(LargeBinary))).column_valued()
-    rows = session.execute(
-        select(submitted_hash, Voter.id).where(
-            Voter.phone_hash == submitted_hash, Voter.election_id == access.election.id
-        )
-    )
-    voter_ids_by_hash = defaultdict(list)
-    for phone_hash, voter_id in rows:
-        voter_ids_by_hash[phone_hash].append(voter_id)
-    return voter_ids_by_hash
+def _build_match_condition(election_id: UUID, phone_hashes: set[bytes]) -> ColumnElement[bool]:
+    # psycopg sends one string much faster than an array. Sorted lookups share their index pages.
+    hex_hashes = func.string_to_array(",".join(map(bytes.hex, sorted(phone_hashes))), ",")
+    submitted_hash = func.decode(func.unnest(hex_hashes).column_valued(), "hex")
+    return and_(Voter.election_id == election_id, Voter.phone_hash == submitted_hash)
 
 
-def _insert_suggestions(session: Session, *, access: ElectionAccess, voter_ids: list[UUID]) -> int:
+def _insert_suggestions(
+    session: Session, *, access: ElectionAccess, is_match: ColumnElement[bool]
+) -> int:
     """Return the number of matches that did not exist yet."""
     suggestions = (
         select(
@@ -76,18 +73,17 @@ def _insert_suggestions(session: Session, *, access: ElectionAccess, voter_ids: 
             Voter.id,
             literal(get_now()),
         )
-        .where(Voter.id == func.unnest(literal(voter_ids, ARRAY(Uuid))).column_valued())
-        .where(IS_CONTACTABLE)
+        .where(is_match, IS_CONTACTABLE)
         # FOR KEY SHARE skips a concurrently deleted voter, which would violate the foreign key.
         .with_for_update(of=Voter, read=True, key_share=True)
     )
-    inserted_ids = session.scalars(
+    statement = (
         insert(ContactMatch)
         .from_select(["id", "campaign_id", "user_id", "voter_id", "created_at"], suggestions)
         .on_conflict_do_nothing()
-        .returning(ContactMatch.id)
+        .execution_options(preserve_rowcount=True)
     )
-    return len(inserted_ids.all())
+    return session.connection().execute(statement).rowcount
 
 
 def _notify_of_new_matches(session: Session, *, access: ElectionAccess, match_count: int) -> None:

@@ -5,7 +5,6 @@ from sqlalchemy import ForeignKey, UniqueConstraint, case, select
 from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
 from kinvass.accounts.models import User
-from kinvass.campaigns.models import Campaign
 from kinvass.model_base import Base, CreationTime, PrimaryKey
 from kinvass.voters.models import Voter
 
@@ -23,7 +22,8 @@ class ContactMatch(Base):
     __table_args__ = (UniqueConstraint("user_id", "voter_id"),)
 
     id: Mapped[PrimaryKey]
-    campaign_id: Mapped[UUID] = mapped_column(ForeignKey(Campaign.id, ondelete="CASCADE"))
+    # A copy of the voter's immutable value. Deleting the campaign cascades through `voter_id`.
+    campaign_id: Mapped[UUID]
     user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"))
     voter_id: Mapped[UUID] = mapped_column(ForeignKey(Voter.id, ondelete="CASCADE"), index=True)
     status: Mapped[MatchStatus] = mapped_column(default=MatchStatus.SUGGESTED)

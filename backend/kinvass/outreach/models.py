@@ -2,7 +2,7 @@ from datetime import date, datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, SmallInteger, UniqueConstraint, func, select
+from sqlalchemy import ForeignKey, Index, SmallInteger, UniqueConstraint, func, select, text
 from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
 from kinvass.accounts.models import User
@@ -29,8 +29,15 @@ class Outreach(Base):
         UniqueConstraint("user_id", "client_id"),
         Index(None, "voter_id", "occurred_at"),
         Index(None, "user_id", "occurred_at"),
-        Index(None, "campaign_id", "occurred_at"),
-        Index(None, "task_id", "voter_id"),
+        # The included columns let activity and task progress be counted from the indexes alone.
+        Index(
+            None,
+            "campaign_id",
+            "occurred_at",
+            postgresql_include=["user_id"],
+            postgresql_where=text("voided_at IS NULL"),
+        ),
+        Index(None, "task_id", "voter_id", postgresql_include=["voided_at"]),
     )
 
     id: Mapped[PrimaryKey]

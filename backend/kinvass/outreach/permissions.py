@@ -1,9 +1,8 @@
 """The rule for who may log outreach, including entries that arrive after a permission ended."""
 
 from datetime import datetime, timedelta
-from uuid import UUID
 
-from sqlalchemy import case, func, select
+from sqlalchemy import DateTime, bindparam, case, func, select
 from sqlalchemy.orm import Session
 
 from kinvass.access import ElectionAccess, require_unclosed_election
@@ -14,6 +13,26 @@ from kinvass.tasks.queries import IS_ASSIGNMENT_UNFINISHED, select_assigned_vote
 from kinvass.voters.models import Voter
 
 GRACE_PERIOD = timedelta(days=14)
+
+ASSIGNMENT_END = case(
+    (IS_ASSIGNMENT_UNFINISHED, bindparam("now", type_=DateTime(timezone=True))),
+    else_=func.least(Task.cancelled_at, TaskAssignment.completed_at),
+)
+SELECT_LAST_ASSIGNMENT_END = (
+    select_assigned_voters()
+    .with_only_columns(func.max(ASSIGNMENT_END))
+    .where(TaskAssignment.user_id == bindparam("user_id"))
+    .where(TaskVoter.voter_id == bindparam("voter_id"))
+)
+SELECT_RECORDED_END = select(EndedPermission.ended_at).filter_by(
+    user_id=bindparam("user_id"), voter_id=bindparam("voter_id")
+)
+# When the last task or claim ended: `now` for an unfinished task, NULL if there was none.
+SELECT_PERMISSION_END = select(
+    func.greatest(
+        SELECT_LAST_ASSIGNMENT_END.scalar_subquery(), SELECT_RECORDED_END.scalar_subquery()
+    )
+)
 
 
 def require_outreach_permission(
@@ -27,7 +46,8 @@ def require_outreach_permission(
     if voter.claimed_by == access.user_id:
         return
 
-    ended_at = _find_permission_end(session, user_id=access.user_id, voter_id=voter.id, now=now)
+    parameters = {"user_id": access.user_id, "voter_id": voter.id, "now": now}
+    ended_at = session.scalar(SELECT_PERMISSION_END, parameters)
     if ended_at is None or ended_at < occurred_at:
         raise ForbiddenError(
             "This voter isn't claimed by you or in one of your tasks.", error_code="claim_required"
@@ -37,23 +57,3 @@ def require_outreach_permission(
             f"Your claim or task for this voter ended more than {GRACE_PERIOD.days} days ago.",
             error_code="grace_period_expired",
         )
-
-
-def _find_permission_end(
-    session: Session, *, user_id: UUID, voter_id: UUID, now: datetime
-) -> datetime | None:
-    """Return when the last task or claim ended: `now` for an unfinished task, None if none."""
-    assignment_end = case(
-        (IS_ASSIGNMENT_UNFINISHED, now),
-        else_=func.least(Task.cancelled_at, TaskAssignment.completed_at),
-    )
-    last_assignment_end = (
-        select_assigned_voters()
-        .with_only_columns(func.max(assignment_end))
-        .where(TaskAssignment.user_id == user_id, TaskVoter.voter_id == voter_id)
-    )
-    recorded_end = select(EndedPermission.ended_at).filter_by(user_id=user_id, voter_id=voter_id)
-    ended_at: datetime | None = session.scalar(
-        select(func.greatest(last_assignment_end.scalar_subquery(), recorded_end.scalar_subquery()))
-    )
-    return ended_at

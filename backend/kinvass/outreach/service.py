@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -26,6 +26,24 @@ from kinvass.voters.access import load_voter, lock_voter
 from kinvass.voters.events import publish_voter_event
 from kinvass.voters.models import OutreachResult, Voter
 
+SELECT_ENTRY = select(Outreach).filter_by(
+    user_id=bindparam("user_id"), client_id=bindparam("client_id")
+)
+# The membership lock does not cover a concurrent use of `client_id` in another campaign.
+INSERT_ENTRY = insert(Outreach).on_conflict_do_nothing()
+SELECT_TASK_ELECTION_ID = select(Task.election_id).where(Task.id == bindparam("task_id"))
+SELECT_VOTER_ENTRIES = (
+    select(
+        Outreach.occurred_at,
+        Outreach.result,
+        Outreach.support_level,
+        Outreach.follow_up_date,
+        Outreach.user_id,
+    )
+    .filter_by(voter_id=bindparam("voter_id"), voided_at=None)
+    .order_by(Outreach.occurred_at.desc(), Outreach.created_at.desc())
+)
+
 
 def create_outreach(session: Session, *, user_id: UUID, body: OutreachRequest) -> Outreach:
     """Store the entry, or return the stored one if `body.client_id` is a replay."""
@@ -33,8 +51,8 @@ def create_outreach(session: Session, *, user_id: UUID, body: OutreachRequest) -
     voter = load_voter(session, voter_id=body.voter_id)
     # The membership lock makes a concurrent replay wait, and then find the stored entry.
     access = lock_election_access(session, user_id=user_id, election_id=voter.election_id)
-    entry_statement = select(Outreach).filter_by(user_id=user_id, client_id=body.client_id)
-    if stored_entry := session.scalar(entry_statement):
+    entry_key = {"user_id": user_id, "client_id": body.client_id}
+    if stored_entry := session.scalar(SELECT_ENTRY, entry_key):
         return stored_entry
 
     occurred_at = _correct_occurred_at(body, now)
@@ -54,9 +72,8 @@ def create_outreach(session: Session, *, user_id: UUID, body: OutreachRequest) -
         "note": (body.note or "").strip(),
         "occurred_at": occurred_at,
     }
-    # The membership lock does not cover a concurrent use of `client_id` in another campaign.
-    session.execute(insert(Outreach).on_conflict_do_nothing(), values)
-    entry = session.scalars(entry_statement).one()
+    session.connection().execute(INSERT_ENTRY, values)
+    entry = session.scalars(SELECT_ENTRY, entry_key).one()
     if entry.voter_id == voter.id:
         _apply_entry(session, entry=entry, voter=voter, user_id=user_id)
     return entry
@@ -90,7 +107,7 @@ def _correct_occurred_at(body: OutreachRequest, now: datetime) -> datetime:
 
 
 def _require_election_task(session: Session, *, task_id: UUID, election_id: UUID) -> None:
-    if session.scalar(select(Task.election_id).where(Task.id == task_id)) != election_id:
+    if session.scalar(SELECT_TASK_ELECTION_ID, {"task_id": task_id}) != election_id:
         raise NotFoundError
 
 
@@ -108,11 +125,7 @@ def _apply_entry(session: Session, *, entry: Outreach, voter: Voter, user_id: UU
 
 def _recompute_voter(session: Session, voter: Voter) -> None:
     """Derive the locked voter's figures from its entries, so that arrival order has no effect."""
-    entries = session.scalars(
-        select(Outreach)
-        .filter_by(voter_id=voter.id, voided_at=None)
-        .order_by(Outreach.occurred_at.desc(), Outreach.created_at.desc())
-    ).all()
+    entries = session.execute(SELECT_VOTER_ENTRIES, {"voter_id": voter.id}).all()
     latest_entry = entries[0] if entries else None
     support_levels = (entry.support_level for entry in entries if entry.support_level)
 

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from kinvass.clock import get_now
@@ -25,6 +25,10 @@ from kinvass.tasks.voter_lists import (
     transfer_voters,
 )
 
+SELECT_OPEN_ASSIGNMENT_ID = select(TaskAssignment.id).filter_by(
+    task_id=bindparam("task_id"), user_id=bindparam("user_id"), status=AssignmentStatus.OPEN
+)
+
 
 def start_assignment(session: Session, *, user_id: UUID, task_id: UUID) -> TaskResponse:
     access, task = lock_task_for_assignee(session, user_id=user_id, task_id=task_id)
@@ -36,12 +40,7 @@ def start_assignment(session: Session, *, user_id: UUID, task_id: UUID) -> TaskR
 def start_assignment_for_outreach(session: Session, *, task_id: UUID, user_id: UUID) -> None:
     """Start the user's assignment if it is open and the task is unfinished."""
     # Only the first entry takes the lock, so that assignees of one task do not block each other.
-    open_assignment_id = session.scalar(
-        select(TaskAssignment.id).filter_by(
-            task_id=task_id, user_id=user_id, status=AssignmentStatus.OPEN
-        )
-    )
-    if open_assignment_id is None:
+    if session.scalar(SELECT_OPEN_ASSIGNMENT_ID, {"task_id": task_id, "user_id": user_id}) is None:
         return
     task = lock_task(session, task_id)
     assignment = find_assignment(task, user_id)

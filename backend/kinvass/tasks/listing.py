@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, or_, select
+from sqlalchemy import ColumnElement, and_, bindparam, or_, select
 from sqlalchemy.orm import Session, selectinload
 
 from kinvass.access import ElectionAccess, get_campaign_access, get_election_access, require_manager
@@ -28,10 +28,21 @@ from kinvass.tasks.schemas import (
     TaskVoterPage,
     TaskVoterResponse,
 )
-from kinvass.voters.models import Voter
 from kinvass.voters.schemas import VoterSummary
 
 TASK_SORT_COLUMNS = (Task.is_finished, Task.sort_value, Task.created_at, Task.id)
+SELECT_MY_TASKS = (
+    select_tasks()
+    .join(TaskAssignment)
+    .join_from(Task, Election)
+    .where(
+        Task.campaign_id == bindparam("campaign_id"),
+        TaskAssignment.user_id == bindparam("user_id"),
+        IS_ASSIGNMENT_UNFINISHED,
+        Election.status != ElectionStatus.CLOSED,
+    )
+    .order_by(*TASK_SORT_COLUMNS)
+)
 
 
 def get_task(session: Session, *, user_id: UUID, task_id: UUID) -> TaskResponse:
@@ -63,18 +74,7 @@ def list_tasks(session: Session, *, user_id: UUID, query: TaskListQuery) -> Task
 def list_my_tasks(session: Session, *, user_id: UUID, campaign_id: UUID) -> MyTasksResponse:
     """Return the tasks of the user's unfinished assignments in unclosed elections."""
     access = get_campaign_access(session, user_id=user_id, campaign_id=campaign_id)
-    tasks = session.scalars(
-        select_tasks()
-        .join(TaskAssignment)
-        .join_from(Task, Election)
-        .where(
-            Task.campaign_id == campaign_id,
-            TaskAssignment.user_id == user_id,
-            IS_ASSIGNMENT_UNFINISHED,
-            Election.status != ElectionStatus.CLOSED,
-        )
-        .order_by(*TASK_SORT_COLUMNS)
-    ).all()
+    tasks = session.scalars(SELECT_MY_TASKS, {"campaign_id": campaign_id, "user_id": user_id}).all()
     return MyTasksResponse(items=build_task_responses(session, access, tasks))
 
 
@@ -84,7 +84,6 @@ def list_task_voters(
     access, _ = get_visible_task(session, user_id=user_id, task_id=task_id)
     statement = (
         select(TaskVoter)
-        .join(Voter)
         .where(TaskVoter.task_id == task_id, IS_VOTER_LISTED)
         .options(selectinload(TaskVoter.voter))
     )

@@ -4,7 +4,7 @@ from collections import Counter
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import exists, func, or_, select
+from sqlalchemy import bindparam, func, or_, select
 from sqlalchemy.orm import Session
 
 from kinvass.access import CampaignAccess
@@ -16,13 +16,29 @@ from kinvass.tasks.schemas import AssignmentResponse, TaskFields, TaskResponse
 from kinvass.voters.filters import IS_CONTACTABLE
 from kinvass.voters.models import Voter
 
-IS_VOTER_COMPLETED = exists().where(
-    Outreach.task_id == TaskVoter.task_id,
-    Outreach.voter_id == TaskVoter.voter_id,
-    Outreach.voided_at.is_(None),
+# OFFSET 0 forces an index lookup per voter. Otherwise PostgreSQL may hash every campaign's entries.
+IS_VOTER_COMPLETED = (
+    select(Outreach.voter_id)
+    .filter_by(task_id=TaskVoter.task_id, voter_id=TaskVoter.voter_id, voided_at=None)
+    .offset(0)
+    .exists()
+)
+# With a join instead of this subquery, PostgreSQL hashes the whole voters table.
+IS_VOTER_CONTACTABLE = (
+    select(IS_CONTACTABLE).where(Voter.id == TaskVoter.voter_id).scalar_subquery()
 )
 # A voter who has voted or must not be contacted leaves the list, unless already completed.
-IS_VOTER_LISTED = or_(IS_CONTACTABLE, IS_VOTER_COMPLETED)
+IS_VOTER_LISTED = or_(IS_VOTER_COMPLETED, IS_VOTER_CONTACTABLE)
+SELECT_PROGRESS = (
+    select(
+        TaskVoter.task_id,
+        TaskVoter.assignee_id,
+        func.count(),
+        func.count().filter(IS_VOTER_COMPLETED),
+    )
+    .where(TaskVoter.task_id.in_(bindparam("task_ids")), IS_VOTER_LISTED)
+    .group_by(TaskVoter.task_id, TaskVoter.assignee_id)
+)
 
 # The key None counts the voters that are on every assignee's list.
 CountsByAssignee = Counter[UUID | None]
@@ -38,17 +54,7 @@ def build_task_responses(
 ) -> list[TaskResponse]:
     voter_counts = {task.id: CountsByAssignee() for task in tasks}
     completed_counts = {task.id: CountsByAssignee() for task in tasks}
-    rows = session.execute(
-        select(
-            TaskVoter.task_id,
-            TaskVoter.assignee_id,
-            func.count(),
-            func.count().filter(IS_VOTER_COMPLETED),
-        )
-        .join(Voter)
-        .where(TaskVoter.task_id.in_(voter_counts), IS_VOTER_LISTED)
-        .group_by(TaskVoter.task_id, TaskVoter.assignee_id)
-    )
+    rows = session.execute(SELECT_PROGRESS, {"task_ids": list(voter_counts)})
     for task_id, assignee_id, voter_count, completed_count in rows:
         voter_counts[task_id][assignee_id] = voter_count
         completed_counts[task_id][assignee_id] = completed_count

@@ -39,10 +39,12 @@ def preview_task_voters(
     _require_voters_in_election(session, access, body)
 
     is_reserved = _build_reserved_condition(access, body, body.task_id)
-    is_match = _build_match_condition(access, body)
-    match_count = count_rows(session, select(Voter.id).where(is_match))
-    contactable_count, reserved_count = session.execute(
-        select(func.count(), func.count().filter(is_reserved)).where(is_match, IS_CONTACTABLE)
+    match_count, contactable_count, reserved_count = session.execute(
+        select(
+            func.count(),
+            func.count().filter(IS_CONTACTABLE),
+            func.count().filter(is_reserved, IS_CONTACTABLE),
+        ).where(_build_match_condition(access, body))
     ).one()
     excluded_count = 0 if body.includes_reserved_voters else reserved_count
     return TaskVoterPreviewResponse(

@@ -2,12 +2,17 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from kinvass.access import ElectionAccess, get_election_access, lock_election_access
 from kinvass.errors import NotFoundError
 from kinvass.voters.models import Voter
+
+HAS_VOTER_ID = Voter.id == bindparam("voter_id")
+SELECT_VOTER = select(Voter).where(HAS_VOTER_ID).execution_options(populate_existing=True)
+SELECT_ELECTION_ID = select(Voter.election_id).where(HAS_VOTER_ID)
+LOCK_VOTER = select(Voter.id).where(HAS_VOTER_ID).with_for_update(key_share=True)
 
 
 def get_voter_access(
@@ -26,7 +31,7 @@ def lock_voter_access(
 
 
 def get_voter_election_id(session: Session, *, voter_id: UUID) -> UUID:
-    election_id = session.scalar(select(Voter.election_id).where(Voter.id == voter_id))
+    election_id = session.scalar(SELECT_ELECTION_ID, {"voter_id": voter_id})
     if election_id is None:
         raise NotFoundError
     return election_id
@@ -34,15 +39,13 @@ def get_voter_election_id(session: Session, *, voter_id: UUID) -> UUID:
 
 def lock_voter(session: Session, *, voter_id: UUID) -> Voter:
     # A separate statement, so that the voter's subqueries read the state after the lock wait.
-    session.execute(select(Voter.id).where(Voter.id == voter_id).with_for_update(key_share=True))
+    session.execute(LOCK_VOTER, {"voter_id": voter_id})
     return load_voter(session, voter_id=voter_id)
 
 
 def load_voter(session: Session, *, voter_id: UUID) -> Voter:
     """Return the current row, also if the session already holds an older copy."""
-    voter = session.scalar(
-        select(Voter).where(Voter.id == voter_id).execution_options(populate_existing=True)
-    )
+    voter = session.scalar(SELECT_VOTER, {"voter_id": voter_id})
     if voter is None:
         raise NotFoundError
     return voter

@@ -3,6 +3,7 @@
 from uuid import UUID
 
 from limits import RateLimitItemPerDay
+from sqlalchemy import bindparam
 from sqlalchemy.orm import Session
 
 from kinvass.rate_limits import RateLimiter, RateLimitRule
@@ -22,6 +23,17 @@ DETAIL_READ_RULE = RateLimitRule(
         "Try again tomorrow."
     ),
 )
+SELECT_ASSIGNED_TASK_ID = (
+    select_assigned_voters()
+    .with_only_columns(Task.id)
+    .where(
+        TaskAssignment.user_id == bindparam("user_id"),
+        TaskVoter.voter_id == bindparam("voter_id"),
+        IS_ASSIGNMENT_UNFINISHED,
+    )
+    .order_by(Task.due_date, Task.created_at)
+    .limit(1)
+)
 
 
 def read_voter(
@@ -35,16 +47,7 @@ def read_voter(
 
 
 def build_voter_response(session: Session, *, user_id: UUID, voter: Voter) -> VoterResponse:
-    assigned_task_id = session.scalar(
-        select_assigned_voters()
-        .with_only_columns(Task.id)
-        .where(
-            TaskAssignment.user_id == user_id,
-            TaskVoter.voter_id == voter.id,
-            IS_ASSIGNMENT_UNFINISHED,
-        )
-        .order_by(Task.due_date, Task.created_at)
-        .limit(1)
-    )
+    parameters = {"user_id": user_id, "voter_id": voter.id}
+    assigned_task_id = session.scalar(SELECT_ASSIGNED_TASK_ID, parameters)
     detail = VoterDetail.model_validate(voter)
     return VoterResponse(**detail.model_dump(), assigned_task_id=assigned_task_id)

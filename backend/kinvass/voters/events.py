@@ -3,17 +3,23 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select, union
+from sqlalchemy import bindparam, select, union
 from sqlalchemy.orm import Session
 
 from kinvass.events.publisher import publish_campaign_event
 from kinvass.events.schemas import EventTopic
 from kinvass.matches.models import ContactMatch
-from kinvass.tasks.models import TaskVoter
+from kinvass.tasks.models import TaskAssignment, TaskVoter
 from kinvass.tasks.queries import IS_ASSIGNMENT_UNFINISHED, select_assigned_voters
 from kinvass.voters.models import Voter
 
 MAX_INDIVIDUAL_EVENTS = 20
+SELECT_ASSIGNEES_AND_MATCH_OWNERS = union(
+    select_assigned_voters()
+    .with_only_columns(TaskAssignment.user_id)
+    .where(TaskVoter.voter_id == bindparam("voter_id"), IS_ASSIGNMENT_UNFINISHED),
+    select(ContactMatch.user_id).where(ContactMatch.voter_id == bindparam("voter_id")),
+)
 
 
 def publish_voter_event(
@@ -24,13 +30,7 @@ def publish_voter_event(
     topic: EventTopic = EventTopic.VOTERS,
 ) -> None:
     """Address the managers, `user_id`, and each volunteer whose working set holds `voter`."""
-    assignees = (
-        select_assigned_voters()
-        .where(TaskVoter.voter_id == voter.id, IS_ASSIGNMENT_UNFINISHED)
-        .subquery()
-    )
-    match_owner_ids = select(ContactMatch.user_id).where(ContactMatch.voter_id == voter.id)
-    volunteer_ids = set(session.scalars(union(select(assignees.c.user_id), match_owner_ids)))
+    volunteer_ids = set(session.scalars(SELECT_ASSIGNEES_AND_MATCH_OWNERS, {"voter_id": voter.id}))
     volunteer_ids.update(filter(None, [user_id, voter.claimed_by, voter.follow_up_user_id]))
     publish_campaign_event(
         session,

@@ -59,39 +59,18 @@ class Voter(Base):
         Index(None, "phone_hash", postgresql_where=text("phone_hash IS NOT NULL")),
         Index(None, "claimed_by", postgresql_where=text("claimed_by IS NOT NULL")),
         Index(None, "follow_up_user_id", postgresql_where=text("follow_up_user_id IS NOT NULL")),
-        Index(
-            None,
-            "search_text",
-            postgresql_using="gin",
-            postgresql_ops={"search_text": "gin_trgm_ops"},
-        ),
     )
 
-    # Defaults are on the server because the import inserts with COPY.
+    # Defaults are on the server because the import inserts with COPY. PostgreSQL decodes a row from
+    # left to right, so the columns that the dashboard and the search scan come first.
     id: Mapped[UUID] = mapped_column(primary_key=True, server_default=func.gen_random_uuid())
     campaign_id: Mapped[UUID] = mapped_column()
     election_id: Mapped[UUID]
-    person_key: Mapped[str] = mapped_column(Text(collation="C"))
 
-    external_id: Mapped[str | None]
-    first_name: Mapped[str]
-    last_name: Mapped[str]
-    phone_e164: Mapped[str | None] = mapped_column()
-    address_line: Mapped[str | None]
-    city: Mapped[str | None]
-    postal_code: Mapped[str | None]
-    precinct: Mapped[str | None]
-
-    # Written from `identity.derive_columns` whenever a column above changes.
-    phone_hash: Mapped[bytes | None]
-    sort_name: Mapped[str] = mapped_column(Text(collation="C"))
-    search_text: Mapped[str] = mapped_column(Text(collation="C"))
-
-    # Each source of support has its own column, so that no writer overwrites another's value.
-    # `inherited_support_level` was recorded through outreach in an earlier election.
-    outreach_support_level: Mapped[int | None] = mapped_column(SmallInteger)
-    inherited_support_level: Mapped[int | None] = mapped_column(SmallInteger)
-    imported_support_level: Mapped[int | None] = mapped_column(SmallInteger)
+    is_priority: Mapped[bool] = mapped_column(server_default=false())
+    has_voted: Mapped[bool] = mapped_column(server_default=false())
+    claimed_by: Mapped[UUID | None] = mapped_column(ForeignKey(User.id))
+    claimed_at: Mapped[datetime | None] = mapped_column()
     support_level: Mapped[int | None] = mapped_column(
         SmallInteger,
         Computed(
@@ -100,17 +79,33 @@ class Voter(Base):
         ),
     )
 
-    is_priority: Mapped[bool] = mapped_column(server_default=false())
-    has_voted: Mapped[bool] = mapped_column(server_default=false())
-    claimed_by: Mapped[UUID | None] = mapped_column(ForeignKey(User.id))
-    claimed_at: Mapped[datetime | None] = mapped_column()
-
     # Recomputed from the voter's outreach entries.
     contact_count: Mapped[int] = mapped_column(server_default="0")
     last_contact_at: Mapped[datetime | None] = mapped_column()
     last_result: Mapped[OutreachResult | None]
     follow_up_date: Mapped[date | None]
     follow_up_user_id: Mapped[UUID | None] = mapped_column(ForeignKey(User.id, ondelete="SET NULL"))
+
+    # Written from `identity.derive_columns` whenever the name, address or phone changes.
+    search_text: Mapped[str] = mapped_column(Text(collation="C"))
+    sort_name: Mapped[str] = mapped_column(Text(collation="C"))
+    phone_hash: Mapped[bytes | None]
+
+    person_key: Mapped[str] = mapped_column(Text(collation="C"))
+    precinct: Mapped[str | None]
+    external_id: Mapped[str | None]
+    first_name: Mapped[str]
+    last_name: Mapped[str]
+    phone_e164: Mapped[str | None] = mapped_column()
+    address_line: Mapped[str | None]
+    city: Mapped[str | None]
+    postal_code: Mapped[str | None]
+
+    # Each source of support has its own column, so that no writer overwrites another's value.
+    # `inherited_support_level` was recorded through outreach in an earlier election.
+    outreach_support_level: Mapped[int | None] = mapped_column(SmallInteger)
+    inherited_support_level: Mapped[int | None] = mapped_column(SmallInteger)
+    imported_support_level: Mapped[int | None] = mapped_column(SmallInteger)
 
     claimed_by_name: Mapped[str | None] = column_property(
         select(User.display_name)

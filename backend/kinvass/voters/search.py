@@ -21,7 +21,7 @@ def build_search_condition(search: str, region_code: str) -> ColumnElement[bool]
     alternatives = [and_(*map(_build_word_condition, sorted(set(words))))]
     if fragment := PHONE_FRAGMENT.fullmatch("".join(words)):
         digits = fragment.group(1) or fragment.group(2)
-        # `search_text` ends with the number, so this condition can use its trigram index.
+        # `search_text` ends with the number, which has its only "+".
         alternatives.append(Voter.search_text.like(f"%+%{digits}%"))
     if phone_e164 := normalize_phone(search, region_code):
         alternatives.append(Voter.phone_hash == hash_phone(phone_e164))

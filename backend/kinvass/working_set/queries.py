@@ -1,8 +1,12 @@
-"""Which voters belong to a user's working set, in the unclosed elections of all their campaigns."""
+"""Which voters belong to a user's working set, in the unclosed elections of all their campaigns.
 
+Every statement takes the parameter `user_id`.
+"""
+
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Select, Subquery, func, literal, null, or_, select, union_all
+from sqlalchemy import Select, Uuid, bindparam, except_, func, literal, null, or_, select, union_all
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.orm import Session
 
@@ -18,71 +22,82 @@ MAX_TASK_VOTERS = 5000
 CLAIM_RANK = -1
 MATCH_RANK = 0
 
+USER_ID = bindparam("user_id", type_=Uuid())
+SELECT_ELECTION_IDS = (
+    select(Election.id)
+    .join(Membership, Membership.campaign_id == Election.campaign_id)
+    .where(
+        Membership.user_id == USER_ID,
+        Membership.status == MembershipStatus.ACTIVE,
+        Election.status != ElectionStatus.CLOSED,
+    )
+)
+SELECT_CLAIMS_AND_FOLLOW_UPS = select(Voter.id).where(
+    or_(Voter.claimed_by == USER_ID, Voter.follow_up_user_id == USER_ID),
+    Voter.election_id.in_(SELECT_ELECTION_IDS),
+)
+SELECT_MATCHES = (
+    select(ContactMatch.voter_id)
+    .join(Voter)
+    .where(
+        ContactMatch.user_id == USER_ID,
+        ContactMatch.status != MatchStatus.DISMISSED,
+        Voter.election_id.in_(SELECT_ELECTION_IDS),
+    )
+)
+SELECT_TASK_VOTERS = (
+    select_assigned_voters()
+    .with_only_columns(TaskVoter.voter_id)
+    .where(
+        TaskAssignment.user_id == USER_ID,
+        IS_ASSIGNMENT_UNFINISHED,
+        Task.election_id.in_(SELECT_ELECTION_IDS),
+    )
+)
+SELECT_IS_MATCHED_OR_ASSIGNED = select(
+    or_(
+        SELECT_MATCHES.where(ContactMatch.voter_id == bindparam("voter_id")).exists(),
+        SELECT_TASK_VOTERS.where(TaskVoter.voter_id == bindparam("voter_id")).exists(),
+    )
+)
+
+TASK_ORDER = (Task.due_date.nulls_last(), Task.created_at, Task.id, TaskVoter.sort_index)
+TASK_RANK = func.row_number().over(order_by=TASK_ORDER).label("rank")
+# (voter_id, rank, task_id) for each task slot, match, claim and follow-up.
+SOURCES = union_all(
+    SELECT_TASK_VOTERS.add_columns(TASK_RANK, TaskVoter.task_id)
+    .order_by(*TASK_ORDER)
+    .limit(MAX_TASK_VOTERS),
+    SELECT_MATCHES.add_columns(literal(MATCH_RANK), null()),
+    SELECT_CLAIMS_AND_FOLLOW_UPS.add_columns(literal(CLAIM_RANK), null()),
+).subquery()
+SELECT_OMITTED_VOTER_COUNT = select(func.count()).select_from(
+    except_(SELECT_TASK_VOTERS, select(SOURCES.c.voter_id)).subquery()
+)
+
 
 def is_in_working_set(session: Session, *, user_id: UUID, voter: Voter) -> bool:
     """Task voters above MAX_TASK_VOTERS count too: they are the user's work, though not saved."""
     if user_id in (voter.claimed_by, voter.follow_up_user_id):
         return True
-    is_matched = select_matches(user_id).where(ContactMatch.voter_id == voter.id).exists()
-    is_assigned = select_task_voters(user_id).where(TaskVoter.voter_id == voter.id).exists()
-    return bool(session.scalar(select(or_(is_matched, is_assigned))))
+    parameters = {"user_id": user_id, "voter_id": voter.id}
+    return bool(session.scalar(SELECT_IS_MATCHED_OR_ASSIGNED, parameters))
 
 
-def select_matches(user_id: UUID) -> Select[UUID]:
-    return (
-        select(ContactMatch.voter_id)
-        .join(Voter)
-        .where(
-            ContactMatch.user_id == user_id,
-            ContactMatch.status != MatchStatus.DISMISSED,
-            Voter.election_id.in_(_select_election_ids(user_id)),
-        )
-    )
-
-
-def select_task_voters(user_id: UUID) -> Select[UUID]:
-    return (
-        select_assigned_voters()
-        .with_only_columns(TaskVoter.voter_id)
-        .where(
-            TaskAssignment.user_id == user_id,
-            IS_ASSIGNMENT_UNFINISHED,
-            Task.election_id.in_(_select_election_ids(user_id)),
-        )
-    )
-
-
-def build_sources_subquery(user_id: UUID) -> Subquery:
-    """Return (voter_id, rank, task_id) for each claim, follow-up, match and task slot."""
-    task_order = (Task.due_date.nulls_last(), Task.created_at, Task.id, TaskVoter.sort_index)
-    task_voters = (
-        select_task_voters(user_id)
-        .add_columns(func.row_number().over(order_by=task_order).label("rank"), TaskVoter.task_id)
-        .order_by(*task_order)
-        .limit(MAX_TASK_VOTERS)
-    )
-    matches = select_matches(user_id).add_columns(literal(MATCH_RANK), null())
-    claims_and_follow_ups = select(Voter.id, literal(CLAIM_RANK), null()).where(
-        or_(Voter.claimed_by == user_id, Voter.follow_up_user_id == user_id),
-        Voter.election_id.in_(_select_election_ids(user_id)),
-    )
-    return union_all(task_voters, matches, claims_and_follow_ups).subquery()
-
-
-def select_version(user_id: UUID) -> Select[str]:
+@cache
+def select_version() -> Select[str]:
     """Select a digest of the working set, with which a device can skip an unneeded download.
 
     It excludes the figures that the user's own entries change: the device applies those itself.
     """
-    sources = build_sources_subquery(user_id)
     other_entry_count = select(func.count()).where(
         Outreach.voter_id == Voter.id,
-        Outreach.user_id.is_distinct_from(user_id),
+        Outreach.user_id.is_distinct_from(USER_ID),
         Outreach.voided_at.is_(None),
     )
     voter_text = func.concat_ws(
         "|",
-        *sources.c,
+        *SOURCES.c,
         Voter.first_name,
         Voter.last_name,
         Voter.phone_e164,
@@ -98,18 +113,6 @@ def select_version(user_id: UUID) -> Select[str]:
         Voter.phone_restriction,
         other_entry_count.scalar_subquery(),
     )
-    delimiter = aggregate_order_by(literal("\n"), sources.c.rank, sources.c.voter_id)
+    delimiter = aggregate_order_by(literal("\n"), SOURCES.c.rank, SOURCES.c.voter_id)
     set_text = func.coalesce(func.string_agg(voter_text, delimiter), "")
-    return select(func.md5(set_text)).join_from(sources, Voter, Voter.id == sources.c.voter_id)
-
-
-def _select_election_ids(user_id: UUID) -> Select[UUID]:
-    return (
-        select(Election.id)
-        .join(Membership, Membership.campaign_id == Election.campaign_id)
-        .where(
-            Membership.user_id == user_id,
-            Membership.status == MembershipStatus.ACTIVE,
-            Election.status != ElectionStatus.CLOSED,
-        )
-    )
+    return select(func.md5(set_text)).join_from(SOURCES, Voter, Voter.id == SOURCES.c.voter_id)

@@ -8,7 +8,6 @@ down_revision = None
 
 
 def upgrade() -> None:
-    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
     op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -248,21 +247,10 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("campaign_id", sa.Uuid(), nullable=False),
         sa.Column("election_id", sa.Uuid(), nullable=False),
-        sa.Column("person_key", sa.Text(collation="C"), nullable=False),
-        sa.Column("external_id", sa.Text(), nullable=True),
-        sa.Column("first_name", sa.Text(), nullable=False),
-        sa.Column("last_name", sa.Text(), nullable=False),
-        sa.Column("phone_e164", sa.Text(), nullable=True),
-        sa.Column("address_line", sa.Text(), nullable=True),
-        sa.Column("city", sa.Text(), nullable=True),
-        sa.Column("postal_code", sa.Text(), nullable=True),
-        sa.Column("precinct", sa.Text(), nullable=True),
-        sa.Column("phone_hash", sa.LargeBinary(), nullable=True),
-        sa.Column("sort_name", sa.Text(collation="C"), nullable=False),
-        sa.Column("search_text", sa.Text(collation="C"), nullable=False),
-        sa.Column("outreach_support_level", sa.SmallInteger(), nullable=True),
-        sa.Column("inherited_support_level", sa.SmallInteger(), nullable=True),
-        sa.Column("imported_support_level", sa.SmallInteger(), nullable=True),
+        sa.Column("is_priority", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column("has_voted", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column("claimed_by", sa.Uuid(), nullable=True),
+        sa.Column("claimed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column(
             "support_level",
             sa.SmallInteger(),
@@ -272,10 +260,6 @@ def upgrade() -> None:
             ),
             nullable=True,
         ),
-        sa.Column("is_priority", sa.Boolean(), server_default=sa.text("false"), nullable=False),
-        sa.Column("has_voted", sa.Boolean(), server_default=sa.text("false"), nullable=False),
-        sa.Column("claimed_by", sa.Uuid(), nullable=True),
-        sa.Column("claimed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("contact_count", sa.Integer(), server_default="0", nullable=False),
         sa.Column("last_contact_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column(
@@ -294,6 +278,21 @@ def upgrade() -> None:
         ),
         sa.Column("follow_up_date", sa.Date(), nullable=True),
         sa.Column("follow_up_user_id", sa.Uuid(), nullable=True),
+        sa.Column("search_text", sa.Text(collation="C"), nullable=False),
+        sa.Column("sort_name", sa.Text(collation="C"), nullable=False),
+        sa.Column("phone_hash", sa.LargeBinary(), nullable=True),
+        sa.Column("person_key", sa.Text(collation="C"), nullable=False),
+        sa.Column("precinct", sa.Text(), nullable=True),
+        sa.Column("external_id", sa.Text(), nullable=True),
+        sa.Column("first_name", sa.Text(), nullable=False),
+        sa.Column("last_name", sa.Text(), nullable=False),
+        sa.Column("phone_e164", sa.Text(), nullable=True),
+        sa.Column("address_line", sa.Text(), nullable=True),
+        sa.Column("city", sa.Text(), nullable=True),
+        sa.Column("postal_code", sa.Text(), nullable=True),
+        sa.Column("outreach_support_level", sa.SmallInteger(), nullable=True),
+        sa.Column("inherited_support_level", sa.SmallInteger(), nullable=True),
+        sa.Column("imported_support_level", sa.SmallInteger(), nullable=True),
         sa.ForeignKeyConstraint(
             ["campaign_id", "election_id"],
             ["elections.campaign_id", "elections.id"],
@@ -339,14 +338,6 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("phone_hash IS NOT NULL"),
     )
-    op.create_index(
-        op.f("ix_voters_search_text"),
-        "voters",
-        ["search_text"],
-        unique=False,
-        postgresql_using="gin",
-        postgresql_ops={"search_text": "gin_trgm_ops"},
-    )
     op.create_table(
         "contact_matches",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -366,12 +357,6 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["campaign_id"],
-            ["campaigns.id"],
-            name=op.f("fk_contact_matches_campaign_id"),
-            ondelete="CASCADE",
-        ),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_contact_matches_user_id"), ondelete="CASCADE"
         ),
@@ -476,9 +461,15 @@ def upgrade() -> None:
         "outreach",
         ["campaign_id", "occurred_at"],
         unique=False,
+        postgresql_include=["user_id"],
+        postgresql_where=sa.text("voided_at IS NULL"),
     )
     op.create_index(
-        op.f("ix_outreach_task_id_voter_id"), "outreach", ["task_id", "voter_id"], unique=False
+        op.f("ix_outreach_task_id_voter_id"),
+        "outreach",
+        ["task_id", "voter_id"],
+        unique=False,
+        postgresql_include=["voided_at"],
     )
     op.create_index(
         op.f("ix_outreach_user_id_occurred_at"),
@@ -626,18 +617,21 @@ def downgrade() -> None:
     op.drop_table("task_assignments")
     op.drop_index(op.f("ix_outreach_voter_id_occurred_at"), table_name="outreach")
     op.drop_index(op.f("ix_outreach_user_id_occurred_at"), table_name="outreach")
-    op.drop_index(op.f("ix_outreach_task_id_voter_id"), table_name="outreach")
-    op.drop_index(op.f("ix_outreach_campaign_id_occurred_at"), table_name="outreach")
+    op.drop_index(
+        op.f("ix_outreach_task_id_voter_id"),
+        table_name="outreach",
+        postgresql_include=["voided_at"],
+    )
+    op.drop_index(
+        op.f("ix_outreach_campaign_id_occurred_at"),
+        table_name="outreach",
+        postgresql_include=["user_id"],
+        postgresql_where=sa.text("voided_at IS NULL"),
+    )
     op.drop_table("outreach")
     op.drop_table("ended_permissions")
     op.drop_index(op.f("ix_contact_matches_voter_id"), table_name="contact_matches")
     op.drop_table("contact_matches")
-    op.drop_index(
-        op.f("ix_voters_search_text"),
-        table_name="voters",
-        postgresql_using="gin",
-        postgresql_ops={"search_text": "gin_trgm_ops"},
-    )
     op.drop_index(
         op.f("ix_voters_phone_hash"),
         table_name="voters",
