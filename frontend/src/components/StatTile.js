@@ -1,6 +1,7 @@
 import { StyleSheet, useWindowDimensions } from "react-native";
 import { useTheme } from "react-native-paper";
 import { NARROW_WINDOW_WIDTH, spacing } from "../theme";
+import { formatCount } from "../utils/text";
 import FittedText from "./FittedText";
 import SecondaryText from "./SecondaryText";
 import SurfaceCard from "./SurfaceCard";
@@ -9,7 +10,7 @@ import SurfaceCard from "./SurfaceCard";
 const StatTile = ({ value, label, tone, onPress }) => {
     const { tones } = useTheme();
     const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
-    const displayValue = typeof value === "number" ? value.toLocaleString("en-US") : value;
+    const displayValue = typeof value === "number" ? formatCount(value) : value;
 
     return (
         <SurfaceCard
