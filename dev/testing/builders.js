@@ -63,3 +63,7 @@ export const buildPage = (items, overrides) => ({
     totalCount: items.length,
     ...overrides,
 });
+
+/** Resolves to `response` after `latencyMs` of the fake clock. */
+export const delayResponse = (response, latencyMs) =>
+    new Promise((resolve) => setTimeout(resolve, latencyMs, response));

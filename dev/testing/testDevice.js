@@ -1,9 +1,9 @@
 import App from "@kinvass/frontend/App";
 import { campaignSelected } from "@kinvass/frontend/src/store/campaigns/slice";
+import { createStore } from "@kinvass/frontend/src/store/createStore";
 import { destinationRequested } from "@kinvass/frontend/src/store/destination/slice";
 import { writeStoredSession } from "@kinvass/frontend/src/store/session/storage";
-import { act, render, screen } from "@testing-library/react-native";
-import { Provider as StoreProvider } from "react-redux";
+import { act, render } from "@testing-library/react-native";
 import { createFakeServices } from "../fakes";
 import { createFakeApi } from "../fakes/api";
 import { createFakeSockets } from "../fakes/socket";
@@ -35,10 +35,10 @@ export const createTestDevice = ({ user = buildUser(), campaign = buildCampaign(
         removedCampaigns: [],
     });
 
-    const getStore = () => screen.UNSAFE_getByType(StoreProvider).props.store;
+    let store;
 
     const dispatchAction = async (action) => {
-        await act(async () => getStore().dispatch(action));
+        await act(async () => store.dispatch(action));
         await advanceTime();
     };
 
@@ -47,7 +47,8 @@ export const createTestDevice = ({ user = buildUser(), campaign = buildCampaign(
     /** Renders the whole app. A later call, after `screen.unmount()`, is a cold start. */
     const launchApp = async (screenName, params) => {
         await sessionWrite;
-        render(<App services={services} />);
+        store = createStore(services);
+        render(<App services={services} store={store} />);
         await advanceTime();
         if (user && campaign) {
             await dispatchAction(campaignSelected(campaign.id));
@@ -67,7 +68,7 @@ export const createTestDevice = ({ user = buildUser(), campaign = buildCampaign(
         services,
         fakeApi,
         openedSockets,
-        getStore,
+        getStore: () => store,
         dispatchAction,
         launchApp,
         openScreen,

@@ -1,6 +1,7 @@
 import { createStore } from "@kinvass/frontend/src/store/createStore";
 import { enqueueOutreach } from "@kinvass/frontend/src/store/outreachQueue/thunks";
 import { sessionStarted } from "@kinvass/frontend/src/store/session/slice";
+import { listStorageKeys } from "@kinvass/frontend/src/store/storageKeys";
 import { buildUser } from "./builders";
 import { buildSavedVoter, setWorkingSet } from "./outreach";
 import { createTestDevice } from "./testDevice";
@@ -47,7 +48,6 @@ export const createStoreDevice = () => {
         logOutreach,
         subscribeToStore: (listener) => store.subscribe(listener),
         selectState: (selector, ...selectorArgs) => selector(store.getState(), ...selectorArgs),
-        listStorageKeys: async (prefix) =>
-            (await services.storage.getAllKeys()).filter((key) => key.startsWith(prefix)),
+        listStorageKeys: (prefix) => listStorageKeys(services.storage, prefix),
     };
 };

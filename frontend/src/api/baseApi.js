@@ -2,9 +2,12 @@ import { createAction } from "@reduxjs/toolkit";
 import { createApi } from "@reduxjs/toolkit/query/react";
 import { sendRequest } from "./httpClient";
 
-const SESSION_CHANGED_ERROR = { errorCode: "session_changed", message: "You were signed out." };
+export const SESSION_CHANGED_ERROR = {
+    errorCode: "session_changed",
+    message: "You were signed out.",
+};
 
-/** Dispatched after every request of the current session. The payload is `{ error }`. */
+/** Dispatched after every completed request of the current session. The payload is `{ error }`. */
 export const requestSettled = createAction("http/requestSettled");
 
 /**
@@ -18,7 +21,10 @@ export const sendSessionRequest = async (request, { dispatch, getState, extra: s
     if (getState().session.token !== token) {
         return { error: SESSION_CHANGED_ERROR };
     }
-    dispatch(requestSettled({ error: result.error }));
+    // An aborted request says nothing about the connection.
+    if (!request.signal?.aborted) {
+        dispatch(requestSettled({ error: result.error }));
+    }
     return result;
 };
 

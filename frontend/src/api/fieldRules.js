@@ -1,6 +1,6 @@
 import { LENGTH_LIMITS } from "./generated/lengthLimits";
 
-export const REQUIRED_MESSAGE = "This is required.";
+const REQUIRED_MESSAGE = "This is required.";
 
 /** @param {string} fieldPath A schema and field of openapi.json: "SignUpRequest.displayName". */
 export const getMaxLength = (fieldPath) => LENGTH_LIMITS[fieldPath].maxLength;

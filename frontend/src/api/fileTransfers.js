@@ -1,9 +1,8 @@
 /** Thunks that send and receive files. A transfer has no deadline, and fails only if it stalls. */
-import axios from "axios";
 import { sendSessionRequest } from "./baseApi";
 import { getAffectedTags } from "./cacheTags";
 import { api } from "./generated/endpoints";
-import { NETWORK_ERROR, TIMEOUT_ERROR } from "./httpClient";
+import { buildRequestUrl, NETWORK_ERROR, TIMEOUT_ERROR } from "./httpClient";
 
 export const STALL_TIMEOUT_MS = 60_000;
 
@@ -61,12 +60,11 @@ export const uploadImportFile =
 /** Resolves with `{}` or `{ error }`. `onProgress` receives the number of bytes received. */
 export const shareExportFile =
     ({ url, params, fileName, controller, onProgress }) =>
-    (dispatch, getState, { files, serverUrl }) =>
+    (dispatch, getState, services) =>
         runWithStallTimeout(controller, async (reportProgress) => {
-            const paramsSerializer = { indexes: null };
             try {
-                await files.downloadAndShare({
-                    url: axios.getUri({ baseURL: serverUrl, url, params, paramsSerializer }),
+                await services.files.downloadAndShare({
+                    url: buildRequestUrl(services, { url, params }),
                     headers: { Authorization: `Bearer ${getState().session.token}` },
                     fileName,
                     signal: controller.signal,

@@ -1,6 +1,6 @@
 import { create as createAxiosInstance } from "axios";
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 
 /**
  * @typedef {object} RequestError
@@ -25,6 +25,13 @@ const httpClient = createAxiosInstance({
     transitional: { clarifyTimeoutError: true },
     validateStatus: () => true,
 });
+
+/** @param {string} message Names the action that needs a connection: "Connect to claim". */
+export const createOfflineError = (message) => ({ ...NETWORK_ERROR, message });
+
+/** Returns the absolute URL of a request that another client sends. */
+export const buildRequestUrl = ({ serverUrl }, { url, params }) =>
+    httpClient.getUri({ baseURL: serverUrl, url, params });
 
 /** @param {RequestError} [error] */
 export const isConnectionError = (error) =>

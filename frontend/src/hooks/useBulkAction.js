@@ -1,15 +1,16 @@
 import { useState } from "react";
 import { useDispatch } from "react-redux";
-import { api, useRunBulkActionMutation } from "../api";
-import { NETWORK_ERROR } from "../api/httpClient";
+import { api } from "../api";
+import { useRunBulkActionMutation } from "../api/bulkWriteEndpoints";
+import { createOfflineError } from "../api/httpClient";
+import { fetchUncached } from "../api/uncachedQuery";
 import { BULK_ACTION_OPTIONS, buildBulkConfirmation, formatBulkResult } from "../utils/bulkActions";
 import { findOption } from "../utils/options";
 import { showErrorToast, showInfoToast, showSuccessToast } from "../utils/toasts";
 import { useCampaign } from "./useCampaign";
 import { useConfirmation } from "./useConfirmation";
 
-const OFFLINE_ERROR = { ...NETWORK_ERROR, message: "Connect to change voters" };
-const UNCACHED_QUERY_OPTIONS = { forceRefetch: true, subscribe: false };
+const OFFLINE_ERROR = createOfflineError("Connect to change voters");
 
 /**
  * Returns a function that takes a bulk action, asks with the number of voters that it will change,
@@ -26,7 +27,7 @@ export const useBulkAction = (voterFilter) => {
         const option = findOption(BULK_ACTION_OPTIONS, action);
         const queryArg = { ...voterFilter, electionId, action };
         const preview = await dispatch(
-            api.endpoints.previewBulkAction.initiate(queryArg, UNCACHED_QUERY_OPTIONS),
+            fetchUncached(api.endpoints.previewBulkAction, queryArg),
         ).unwrap();
         const confirmedCount = preview.affectedCount;
 
@@ -44,7 +45,7 @@ export const useBulkAction = (voterFilter) => {
         try {
             await confirmAndRunAction(action);
         } catch (error) {
-            const isOffline = error.errorCode === NETWORK_ERROR.errorCode;
+            const isOffline = error.errorCode === OFFLINE_ERROR.errorCode;
             showErrorToast(isOffline ? OFFLINE_ERROR : error, () => startAction(action));
         } finally {
             setIsRunning(false);

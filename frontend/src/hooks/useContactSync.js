@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
-import { isConnectionError, NETWORK_ERROR } from "../api/httpClient";
+import { createOfflineError, isConnectionError } from "../api/httpClient";
 import { selectIsSyncRunning } from "../store/contactSync/progressSlice";
 import {
     contactSyncDisabled,
@@ -13,7 +13,7 @@ import { formatQuantity } from "../utils/text";
 import { showErrorToast, showSuccessToast } from "../utils/toasts";
 import { useServices } from "./useServices";
 
-const OFFLINE_ERROR = { ...NETWORK_ERROR, message: "Connect to sync contacts" };
+const OFFLINE_ERROR = createOfflineError("Connect to sync contacts");
 
 /**
  * Returns the state and the actions of contact sync for `election`, which must be the selected one.

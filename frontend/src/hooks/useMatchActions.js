@@ -1,14 +1,10 @@
-import Toast from "react-native-toast-message";
 import { useDispatch } from "react-redux";
 import { api } from "../api";
 import { removeCachedMatch } from "../api/matchPages";
-import { showSuccessToast } from "../utils/toasts";
+import { showActionToast, showSuccessToast } from "../utils/toasts";
 import { formatVoterName } from "../utils/voters";
 import { useServerAction } from "./useServerAction";
 import { useServices } from "./useServices";
-
-const showActionToast = (message, actionLabel, onPressAction) =>
-    Toast.show({ type: "success", text1: message, props: { actionLabel, onPressAction } });
 
 /** Returns the review actions of `match`. `openVoter` is offered after a confirmation. */
 export const useMatchActions = (match, { openVoter }) => {
@@ -21,7 +17,10 @@ export const useMatchActions = (match, { openVoter }) => {
         onSuccess: () => {
             dispatch(removeCachedMatch(match));
             haptics.signalSuccess();
-            showActionToast(`You claimed ${formatVoterName(match.voter)}`, "Open", openVoter);
+            showActionToast(`You claimed ${formatVoterName(match.voter)}`, {
+                actionLabel: "Open",
+                onPressAction: openVoter,
+            });
         },
     });
     const [sendRestore, isRestoring] = useServerAction(api.endpoints.restoreMatch, {
@@ -35,7 +34,10 @@ export const useMatchActions = (match, { openVoter }) => {
         offlineMessage: "Connect to dismiss this match",
         onSuccess: () => {
             dispatch(removeCachedMatch(match));
-            showActionToast("Match dismissed", "Undo", () => sendRestore(mutationArg));
+            showActionToast("Match dismissed", {
+                actionLabel: "Undo",
+                onPressAction: () => sendRestore(mutationArg),
+            });
         },
     });
 

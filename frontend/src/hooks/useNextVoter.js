@@ -1,25 +1,18 @@
 import { createSelector } from "@reduxjs/toolkit";
 import { shallowEqual, useSelector } from "react-redux";
-import { selectSavedVoters, selectWorkingSetStatus } from "../store/workingSet/selectors";
+import { selectSavedCampaignVoters, selectWorkingSetStatus } from "../store/workingSet/selectors";
 import { findNextVoter } from "../utils/nextVoter";
 import { useCampaign } from "./useCampaign";
 
 const selectNextVoter = createSelector(
-    [
-        selectSavedVoters,
-        (state, electionId, userId) => userId,
-        (state, electionId, userId, today) => today,
-    ],
+    [selectSavedCampaignVoters, (state, userId) => userId, (state, userId, today) => today],
     (voters, userId, today) => findNextVoter(voters, { userId, today }),
 );
 
 /** `isKnown` is false until the working set is loaded. */
 export const useNextVoter = () => {
-    const { election, user, today } = useCampaign();
+    const { user, today } = useCampaign();
     const isKnown = useSelector((state) => selectWorkingSetStatus(state).isLoaded);
-    const suggestion = useSelector(
-        (state) => selectNextVoter(state, election?.id, user.id, today),
-        shallowEqual,
-    );
+    const suggestion = useSelector((state) => selectNextVoter(state, user.id, today), shallowEqual);
     return { isKnown, suggestion };
 };

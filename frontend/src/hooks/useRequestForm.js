@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef } from "react";
 import { useForm } from "react-hook-form";
-import { showErrorToast } from "../utils/toasts";
+import { hideToast, showErrorToast } from "../utils/toasts";
 import { useConfirmation } from "./useConfirmation";
 
 const DISCARD_DIALOG = {
@@ -48,6 +48,8 @@ export const useRequestForm = ({ defaultValues, onSubmit, confirmsDiscard = true
             return;
         }
         isSubmittingRef.current = true;
+        // The Retry of an earlier failure would repeat this submission after it has succeeded.
+        hideToast();
         try {
             await form.handleSubmit(onSubmit)();
         } catch (error) {

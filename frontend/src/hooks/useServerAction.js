@@ -1,5 +1,5 @@
 import { useSelector } from "react-redux";
-import { isConnectionError, NETWORK_ERROR } from "../api/httpClient";
+import { createOfflineError, isConnectionError } from "../api/httpClient";
 import { selectIsOnline } from "../store/device/slice";
 import { showErrorToast } from "../utils/toasts";
 
@@ -15,7 +15,7 @@ import { showErrorToast } from "../utils/toasts";
 export const useServerAction = (endpoint, { offlineMessage, onSuccess }) => {
     const [triggerMutation, { isLoading }] = endpoint.useMutation();
     const isOnline = useSelector(selectIsOnline);
-    const offlineError = { ...NETWORK_ERROR, message: offlineMessage };
+    const offlineError = createOfflineError(offlineMessage);
 
     const sendMutation = async (mutationArg) => {
         const { data, error } = await triggerMutation(mutationArg);

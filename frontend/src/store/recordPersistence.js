@@ -1,14 +1,12 @@
 import { selectUserId, sessionEnded, sessionStarted } from "./session/slice";
+import { listStorageKeys } from "./storageKeys";
 
 // Change the version when the shape of a record changes. Records of other versions are erased.
 const FORMAT_VERSION = 1;
 
-const listKeys = async (storage, prefix) =>
-    (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
-
 /** Reads the records under `prefix`, and erases every other key of the cache called `name`. */
 const readRecords = async (storage, name, prefix) => {
-    const keys = await listKeys(storage, `${name}/`);
+    const keys = await listStorageKeys(storage, `${name}/`);
     const pairs = await storage.multiGet(keys.filter((key) => key.startsWith(prefix)));
     await storage.multiRemove(keys.filter((key) => !key.startsWith(prefix)));
     try {
@@ -84,7 +82,7 @@ export const registerRecordPersistence = (
         actionCreator: sessionEnded,
         effect: async (action, { extra: { storage } }) => {
             storedRecords = {};
-            await storage.multiRemove(await listKeys(storage, `${name}/`));
+            await storage.multiRemove(await listStorageKeys(storage, `${name}/`));
         },
     });
 };

@@ -26,3 +26,11 @@ export const getContactRestriction = ({ doNotContactReason, phoneRestriction }) 
 
 /** Only contactable voters appear on work lists. */
 export const isContactable = (voter) => !voter.hasVoted && !voter.doNotContactReason;
+
+/** A request not to be contacted also covers the campaign's other voters with the same number. */
+export const isPhoneShared = (voter, otherVoter) =>
+    Boolean(voter.phoneE164) &&
+    voter.phoneE164 === otherVoter.phoneE164 &&
+    voter.campaignId === otherVoter.campaignId;
+
+export const applyPhoneOptOut = (voter) => ({ ...voter, phoneRestriction: "opted_out" });

@@ -7,6 +7,8 @@ import { parseISO } from "date-fns/parseISO";
 
 const RELATIVE_DAY_NAMES = { [-1]: "yesterday", 0: "today", 1: "tomorrow" };
 const DAYS_PER_WEEK = 7;
+// The no-break space keeps a time on one line.
+const TIME_PATTERN = "h:mm\u00a0a";
 
 // Constructing an Intl.DateTimeFormat takes milliseconds on Hermes.
 const dateFormatsByTimeZone = {};
@@ -61,8 +63,12 @@ export const formatRelativeDate = (date, today) => {
 export const formatTimestamp = (timestamp) => {
     const instant = parseISO(timestamp);
     const dayName = RELATIVE_DAY_NAMES[differenceInCalendarDays(instant, new Date())];
-    return dayName ? `${dayName}, ${format(instant, "h:mm a")}` : formatShortDate(timestamp);
+    return dayName ? `${dayName}, ${format(instant, TIME_PATTERN)}` : formatShortDate(timestamp);
 };
 
 /** "Tue" */
 export const formatWeekday = (date) => format(parseISO(date), "EEE");
+
+/** `formatRelativeDate` for the day on which `timestamp` falls in `timeZone`. */
+export const formatRelativeDay = (timestamp, timeZone) =>
+    formatRelativeDate(getCalendarDate(new Date(timestamp), timeZone), getToday(timeZone));

@@ -27,6 +27,8 @@ export const ELECTION_STATUS_OPTIONS = [
 
 const STATUS_ORDER = ["active", "upcoming", "closed"];
 
+export const isElectionUnclosed = ({ status }) => status !== "closed";
+
 /** Returns the active elections, then the upcoming and the closed ones, each nearest first. */
 export const sortElections = (elections, today) => {
     const getStatusRank = (election) => STATUS_ORDER.indexOf(election.status);

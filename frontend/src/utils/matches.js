@@ -1,4 +1,5 @@
-import { formatRelativeDate, formatTimestamp, getCalendarDate, getToday } from "./dates";
+import { formatRelativeDay, formatTimestamp } from "./dates";
+import { normalizeSearchText } from "./searchText";
 import { abbreviateName, formatQuantity } from "./text";
 
 export const MATCH_STATUS_OPTIONS = [
@@ -18,10 +19,8 @@ export const countMatches = (summary) =>
 
 /** "García-O'Neil" gives ["garcia", "oneil"]. */
 const splitName = (name) =>
-    name
-        .normalize("NFD")
-        .replace(/[\u0300-\u036f'’.]/g, "")
-        .toLowerCase()
+    normalizeSearchText(name)
+        .replace(/['’.]/g, "")
         .split(/[\s,()-]+/)
         .filter(Boolean);
 
@@ -74,8 +73,5 @@ export const getVoterStatusBadge = ({ status, voter }, userId) => {
 };
 
 /** "812 contacts checked today" */
-export const describeSyncResult = ({ contactCount, syncedAt }, timeZone) => {
-    const syncDate = getCalendarDate(new Date(syncedAt), timeZone);
-    const dayName = formatRelativeDate(syncDate, getToday(timeZone));
-    return `${formatQuantity(contactCount, "contact")} checked ${dayName}`;
-};
+export const describeSyncResult = ({ contactCount, syncedAt }, timeZone) =>
+    `${formatQuantity(contactCount, "contact")} checked ${formatRelativeDay(syncedAt, timeZone)}`;

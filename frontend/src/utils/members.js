@@ -1,4 +1,4 @@
-import { formatRelativeDate, getCalendarDate, getToday } from "./dates";
+import { formatRelativeDay } from "./dates";
 import { normalizeSearchText } from "./searchText";
 import { formatCount, formatQuantity, joinDetails } from "./text";
 
@@ -21,10 +21,8 @@ export const formatMemberCount = (members) =>
     formatQuantity(members.filter(isActiveMember).length, "member");
 
 /** "Joined today" or "Joined Oct 9" */
-export const formatJoinDate = (member, timeZone) => {
-    const joinDate = getCalendarDate(new Date(member.joinedAt), timeZone);
-    return `Joined ${formatRelativeDate(joinDate, getToday(timeZone))}`;
-};
+export const formatJoinDate = (member, timeZone) =>
+    `Joined ${formatRelativeDay(member.joinedAt, timeZone)}`;
 
 /** "34 claimed · 640 logged", or the join date while both counts are zero. */
 export const describeMemberActivity = (member, timeZone) =>

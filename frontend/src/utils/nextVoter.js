@@ -1,3 +1,4 @@
+import { compareStrings } from "./collections";
 import { isContactable } from "./contactRestrictions";
 import { formatRelativeDate } from "./dates";
 
@@ -26,19 +27,23 @@ const RULES = [
 export const listFollowUps = (voters) =>
     voters
         .filter((voter) => voter.followUpDate && isContactable(voter))
-        .sort((first, second) => first.followUpDate.localeCompare(second.followUpDate));
+        .sort((first, second) => compareStrings(first.followUpDate, second.followUpDate));
 
 /**
  * Finds the best voter to contact among the saved `voters` that the user has claimed, has in a
- * task, or has promised to follow up with.
+ * task, or has promised to follow up with and can claim.
  * @returns {{ voter: object, reason: string, taskId?: string } | undefined}
  */
 export const findNextVoter = (voters, { userId, today }) => {
-    const ownVoters = voters.filter(
-        (voter) =>
-            (voter.claimedBy === userId || voter.taskSlots.length > 0) && isContactable(voter),
+    const isOwnVoter = (voter) => voter.claimedBy === userId || voter.taskSlots.length > 0;
+    const followUps = listFollowUps(voters).filter(
+        (voter) => !voter.claimedBy || isOwnVoter(voter),
     );
-    const candidates = listFollowUps(voters).concat(ownVoters);
+    // `storageRank` orders the claims first, and then task voters by due date and walking order.
+    const ownVoters = voters
+        .filter((voter) => isOwnVoter(voter) && isContactable(voter))
+        .sort((first, second) => first.storageRank - second.storageRank);
+    const candidates = [...followUps, ...ownVoters];
 
     for (const { matchesVoter, getReason } of RULES) {
         const voter = candidates.find((candidate) => matchesVoter(candidate, today));

@@ -32,6 +32,10 @@ test.each([
     ["has voted", { hasVoted: true, followUpDate: "2027-10-15" }],
     ["is marked do not contact", { doNotContactReason: "asked" }],
     ["is claimed by another user", { claimedBy: "user-2" }],
+    [
+        "has a due follow-up and another user's claim",
+        { claimedBy: "user-2", followUpDate: "2027-10-15" },
+    ],
 ])("omits a voter who %s", (description, overrides) => {
     expect(findNextVoter([buildOwnVoter(overrides)], CONTEXT)).toBeUndefined();
 });
@@ -40,4 +44,12 @@ test("returns the task of an unclaimed task voter", () => {
     const voter = buildVoter({ taskSlots: [{ taskId: "task-1" }] });
 
     expect(findNextVoter([voter], CONTEXT).taskId).toBe("task-1");
+});
+
+test("returns the first of a task's voters in walking order", () => {
+    const voters = [3, 1, 2].map((storageRank) =>
+        buildVoter({ storageRank, taskSlots: [{ taskId: "task-1" }] }),
+    );
+
+    expect(findNextVoter(voters, CONTEXT).voter.storageRank).toBe(1);
 });

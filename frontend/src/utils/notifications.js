@@ -43,7 +43,8 @@ const getSubjectRoute = ({ type, refId, electionId }) => {
 export const getNotificationDestination = (notification) => ({
     ...getSubjectRoute(notification),
     campaignId: notification.campaignId,
-    electionId: notification.electionId,
+    // An update can be a closure, and selecting that election would make the tabs read-only.
+    electionId: notification.type === "election_update" ? undefined : notification.electionId,
 });
 
 /** Converts a notification or a reminder of the API to the push service's format. */

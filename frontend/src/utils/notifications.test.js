@@ -8,10 +8,18 @@ test.each([
     ["claim_released", "voter-1", { name: "VoterDetail", params: { voterId: "voter-1" } }],
     ["claim_released", "election-1", { params: { screen: "VotersTab" } }],
     ["match_found", "election-1", { name: "MatchList" }],
-    ["election_update", "election-1", { params: { screen: "DashboardTab" } }],
 ])("maps type=%s with refId=%s to its subject", (type, refId, expectedRoute) => {
     expect(getNotificationDestination({ type, refId, ...SCOPE })).toMatchObject({
         ...expectedRoute,
         ...SCOPE,
+    });
+});
+
+test("maps an election update to the dashboard without selecting the election", () => {
+    const notification = { type: "election_update", refId: "election-1", ...SCOPE };
+
+    expect(getNotificationDestination(notification)).toMatchObject({
+        params: { screen: "DashboardTab" },
+        electionId: undefined,
     });
 });

@@ -1,3 +1,4 @@
+import { compareStrings } from "./collections";
 import { formatQuantity } from "./text";
 
 const PADDED_NUMBER_LENGTH = 12;
@@ -23,4 +24,4 @@ export const buildPrecinctOptions = (precincts) =>
             description: formatQuantity(voterCount, "voter"),
             sortKey: getSortKey(name),
         }))
-        .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1));
+        .sort((first, second) => compareStrings(first.sortKey, second.sortKey));

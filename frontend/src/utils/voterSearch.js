@@ -1,4 +1,5 @@
 /** The server's voter search, for saved voters. Both sides run search_cases.json. */
+import { compareStrings } from "./collections";
 import { normalizePhone } from "./phones";
 
 const IGNORED_CHARACTERS = /[\u0300-\u036f'‘’ʻʼ]/g;
@@ -43,7 +44,7 @@ const getIndexItem = (voter) => {
 
 /** Returns the voters in the server's order, each with the text that a search compares. */
 export const buildSearchIndex = (voters) =>
-    voters.map(getIndexItem).sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1));
+    voters.map(getIndexItem).sort((first, second) => compareStrings(first.sortKey, second.sortKey));
 
 /** Returns a predicate over the items of `buildSearchIndex`. */
 export const createSearchPredicate = (search, regionCode) => {

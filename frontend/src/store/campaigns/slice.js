@@ -1,4 +1,4 @@
-import { createSelector, createSlice, isAnyOf } from "@reduxjs/toolkit";
+import { createSelector, createSlice, isAnyOf, original } from "@reduxjs/toolkit";
 import { api } from "../../api";
 import { getToday } from "../../utils/dates";
 import { findDefaultElection } from "../../utils/elections";
@@ -24,6 +24,14 @@ const findCurrentCampaign = (state) => findById(state.items, state.campaignId);
 
 const findSelectedElection = (state) =>
     findById(findCurrentCampaign(state)?.elections, state.electionId);
+
+/** The default election replaces a selected one that has just been closed. */
+const deselectNewlyClosedElection = (state) => {
+    const wasClosed = findSelectedElection(original(state))?.status === "closed";
+    if (!wasClosed && findSelectedElection(state)?.status === "closed") {
+        state.electionId = null;
+    }
+};
 
 export const campaignsSlice = createSlice({
     name: "campaigns",
@@ -69,6 +77,7 @@ export const campaignsSlice = createSlice({
                 // A stale response would undo the mutation, whose invalidation fetches a new one.
                 if (!state.isListRequestStale) {
                     state.items = payload.items;
+                    deselectNewlyClosedElection(state);
                     state.removedCampaigns = payload.removedCampaigns;
                     state.dismissedRemovalIds = state.dismissedRemovalIds.filter((id) =>
                         findById(payload.removedCampaigns, id),
@@ -92,7 +101,11 @@ export const campaignsSlice = createSlice({
                 const campaign = findById(state.items, election.campaignId);
                 if (campaign) {
                     campaign.elections = upsertById(campaign.elections, election);
+                    deselectNewlyClosedElection(state);
                 }
+            })
+            .addMatcher(matchFulfilled("createElection"), (state, { payload: election }) => {
+                state.electionId = election.id;
             });
     },
     selectors: {

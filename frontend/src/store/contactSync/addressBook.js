@@ -1,11 +1,10 @@
+import { yieldToEventLoop } from "../../utils/eventLoop";
 import { normalizePhone } from "../../utils/phones";
 
 /** @typedef {{ id: string, displayName: string, lastName: string }} ContactReference */
 
 // A page is parsed and hashed in one task, so its size bounds the time that rendering is blocked.
 export const CONTACT_PAGE_SIZE = 200;
-
-const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve));
 
 const hashContactPhones = (crypto, contact, regionCode) => {
     const phones = contact.phoneNumbers.map((text) => normalizePhone(text, regionCode));

@@ -1,4 +1,5 @@
 import { api } from "../../api";
+import { fetchUncached } from "../../api/uncachedQuery";
 import { selectCurrentCampaign, selectCurrentElection } from "../campaigns/slice";
 import { selectUserId } from "../session/slice";
 import { indexAddressBook } from "./addressBook";
@@ -85,9 +86,7 @@ export const syncContactsIfOutdated = () => async (dispatch, getState, services)
     if (!selectIsContactSyncEnabled(getState(), selectCurrentCampaign(getState())?.id)) {
         return;
     }
-    await dispatch(
-        api.endpoints.listCampaigns.initiate(undefined, { subscribe: false, forceRefetch: true }),
-    );
+    await dispatch(fetchUncached(api.endpoints.listCampaigns));
     const permission = await services.contacts.getPermission();
     if (canReadContacts(permission) && selectIsSyncOutdated(getState())) {
         // After a failure the sync is still outdated, so the next foreground repeats it.

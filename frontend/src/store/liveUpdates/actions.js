@@ -1,5 +1,8 @@
 import { createAction } from "@reduxjs/toolkit";
 
+/** The topics whose `ids` are voter IDs. */
+export const VOTER_TOPICS = ["outreach", "voters"];
+
 /**
  * The payload is `{ topic, campaignId, ids, isOwn }`. Empty `ids` means any number of rows, and
  * `isOwn` means that this phone's own requests caused the event.

@@ -1,42 +1,56 @@
 import { addTagTypes as ALL_TAGS, api } from "../../api";
 import { getAffectedTags } from "../../api/cacheTags";
+import { createBurstThrottle } from "../../utils/throttle";
 import { selectCurrentCampaign } from "../campaigns/slice";
 import { selectIsInBackground } from "../device/slice";
-import { liveEventReceived, liveUpdatesConnected } from "./actions";
-import { createBurstThrottle } from "./throttle";
+import { liveEventReceived, liveUpdatesConnected, VOTER_TOPICS } from "./actions";
 
-// Every claim and every outreach entry in the campaign publishes one of these.
-const FREQUENT_TOPICS = ["outreach", "voters"];
-// The refetch intervals during a continuous stream of events. Volunteers far outnumber managers.
+// The refetch intervals during a continuous stream of events.
 export const DEFAULT_REFETCH_INTERVAL_MS = 5000;
-export const VOLUNTEER_REFETCH_INTERVAL_MS = 30_000;
+export const VOTER_EVENT_REFETCH_INTERVAL_MS = 30_000;
+
+const VOTER_EVENT_LIST_TAGS = getAffectedTags(VOTER_TOPICS).filter((tag) => tag !== "dashboard");
 
 /** Mutations, a change of campaign and a return to the foreground each refetch by themselves. */
-const isRefetchRedundant = (state, { topic, campaignId, isOwn }) =>
-    FREQUENT_TOPICS.includes(topic) &&
-    (isOwn || campaignId !== selectCurrentCampaign(state)?.id || selectIsInBackground(state));
+const isRefetchRedundant = (state, { campaignId, isOwn }) =>
+    isOwn || campaignId !== selectCurrentCampaign(state)?.id || selectIsInBackground(state);
 
-const getRefetchInterval = (state, { topic }) =>
-    FREQUENT_TOPICS.includes(topic) && selectCurrentCampaign(state).role === "volunteer"
-        ? VOLUNTEER_REFETCH_INTERVAL_MS
-        : DEFAULT_REFETCH_INTERVAL_MS;
+/** @returns {Array<{ tags: string[], intervalMs: number }>} */
+const listInvalidations = (state, event) => {
+    if (!VOTER_TOPICS.includes(event.topic)) {
+        return [{ tags: getAffectedTags([event.topic]), intervalMs: DEFAULT_REFETCH_INTERVAL_MS }];
+    }
+    if (isRefetchRedundant(state, event)) {
+        return [];
+    }
+    // Every claim and entry in the campaign is an event. Only a manager's dashboard keeps up.
+    const dashboardIntervalMs =
+        selectCurrentCampaign(state).role === "manager"
+            ? DEFAULT_REFETCH_INTERVAL_MS
+            : VOTER_EVENT_REFETCH_INTERVAL_MS;
+    return [
+        { tags: ["dashboard"], intervalMs: dashboardIntervalMs },
+        { tags: VOTER_EVENT_LIST_TAGS, intervalMs: VOTER_EVENT_REFETCH_INTERVAL_MS },
+    ];
+};
 
 export const registerInvalidationListeners = (startListening) => {
-    // One throttle per topic: a stream of outreach must not delay a new task.
-    const throttlesByTopic = {};
+    // One throttle per list of tags: a stream of outreach must not delay a new task.
+    const throttlesByKey = {};
 
     startListening({
         actionCreator: liveEventReceived,
         effect: ({ payload: event }, { dispatch, getState }) => {
-            if (isRefetchRedundant(getState(), event)) {
-                return;
+            for (const { tags, intervalMs } of listInvalidations(getState(), event)) {
+                const key = tags.join();
+                throttlesByKey[key] ??= createBurstThrottle(() =>
+                    dispatch(api.util.invalidateTags(tags)),
+                );
+                throttlesByKey[key](intervalMs);
             }
-            throttlesByTopic[event.topic] ??= createBurstThrottle(() =>
-                dispatch(api.util.invalidateTags(getAffectedTags([event.topic]))),
-            );
-            throttlesByTopic[event.topic](getRefetchInterval(getState(), event));
         },
     });
+
     startListening({
         actionCreator: liveUpdatesConnected,
         effect: (action, { dispatch }) => {

@@ -2,9 +2,9 @@ import { buildCampaign } from "@kinvass/dev/testing/builders";
 import { emitLiveEvent, emitSocketMessage } from "@kinvass/dev/testing/liveUpdates";
 import { advanceTime, createTestDevice } from "@kinvass/dev/testing/testDevice";
 import { act, screen } from "@testing-library/react-native";
+import { BURST_SIZE } from "../../utils/throttle";
 import { signOut } from "../session/thunks";
-import { DEFAULT_REFETCH_INTERVAL_MS, VOLUNTEER_REFETCH_INTERVAL_MS } from "./invalidation";
-import { BURST_SIZE } from "./throttle";
+import { DEFAULT_REFETCH_INTERVAL_MS, VOTER_EVENT_REFETCH_INTERVAL_MS } from "./invalidation";
 
 const STREAM_DURATION_MS = 32_000;
 
@@ -19,7 +19,8 @@ const emitOutreachStream = async (device) => {
     const endTime = Date.now() + STREAM_DURATION_MS;
     while (Date.now() < endTime) {
         await emitLiveEvent(device, { topic: "outreach", ids: ["voter-1"] });
-        await advanceTime(500);
+        await emitLiveEvent(device, { topic: "voters", ids: ["voter-1"] });
+        await advanceTime(300);
     }
 };
 
@@ -35,7 +36,7 @@ test("refetches the dashboard at once after a single event", async () => {
 
 test.each([
     ["manager", DEFAULT_REFETCH_INTERVAL_MS],
-    ["volunteer", VOLUNTEER_REFETCH_INTERVAL_MS],
+    ["volunteer", VOTER_EVENT_REFETCH_INTERVAL_MS],
 ])("throttles the refetches of a %s during a stream of events", async (role, intervalMs) => {
     const device = await launchDevice(role);
 

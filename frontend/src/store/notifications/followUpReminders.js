@@ -1,5 +1,6 @@
 import { parseISO } from "date-fns/parseISO";
-import { isContactable } from "../../utils/contactRestrictions";
+import { isElectionUnclosed } from "../../utils/elections";
+import { listFollowUps } from "../../utils/nextVoter";
 import { formatQuantity } from "../../utils/text";
 import { selectCampaigns } from "../campaigns/slice";
 import { selectQueuedEntries } from "../outreachQueue/selectors";
@@ -23,9 +24,7 @@ const INPUT_SELECTORS = [
 /** Builds one reminder per follow-up date. It appears on a locked phone, so it names no voter. */
 const buildElectionReminders = (campaign, election, voters) => {
     const countsByDate = {};
-    for (const { followUpDate } of voters.filter(
-        (voter) => voter.followUpDate && isContactable(voter),
-    )) {
+    for (const { followUpDate } of listFollowUps(voters)) {
         countsByDate[followUpDate] = (countsByDate[followUpDate] ?? 0) + 1;
     }
     const destination = { name: "FollowUps", campaignId: campaign.id, electionId: election.id };
@@ -41,7 +40,7 @@ const buildElectionReminders = (campaign, election, voters) => {
 const buildReminders = (state) =>
     (selectCampaigns(state) ?? []).flatMap((campaign) =>
         campaign.elections
-            .filter(({ status }) => status !== "closed")
+            .filter(isElectionUnclosed)
             .flatMap((election) =>
                 buildElectionReminders(campaign, election, selectSavedVoters(state, election.id)),
             ),

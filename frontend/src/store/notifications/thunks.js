@@ -1,5 +1,6 @@
 import { api } from "../../api";
 import { notificationPagesEndpoint } from "../../api/notificationPages";
+import { fetchUncached } from "../../api/uncachedQuery";
 import { getNotificationDestination } from "../../utils/notifications";
 import { destinationRequested } from "../destination/slice";
 import { recordShownAlert, restoreReminders } from "./alerts";
@@ -56,9 +57,7 @@ export const openAlert = (alert) => async (dispatch) => {
         dispatch(destinationRequested(alert.data.destination));
     }
     // A reminder is scheduled before its notification exists, so only the alert ID links them.
-    const { data } = await dispatch(
-        notificationPagesEndpoint.initiate(undefined, { subscribe: false, forceRefetch: true }),
-    );
+    const { data } = await dispatch(fetchUncached(notificationPagesEndpoint));
     const notification = data?.pages[0].items.find(({ alertId }) => alertId === alert.id);
     if (notification) {
         dispatch(markRead(notification));

@@ -1,5 +1,5 @@
 import { buildUser } from "@kinvass/dev/testing/builders";
-import { acceptOutreach, buildConfirmation } from "@kinvass/dev/testing/outreach";
+import { acceptOutreach, buildConfirmation, buildSavedVoter } from "@kinvass/dev/testing/outreach";
 import { createStoreDevice } from "@kinvass/dev/testing/testStore";
 import { appForegrounded, connectionRestored, selectIsOnline } from "../device/slice";
 import { sessionEnded } from "../session/slice";
@@ -30,6 +30,12 @@ describe("storage", () => {
         await expect(device.logOutreach()).rejects.toMatchObject({ errorCode: "storage_error" });
 
         expect(device.selectState(selectLocalEntries)).toEqual([]);
+    });
+
+    test("rejects an entry that is logged after the session has ended", async () => {
+        await device.dispatchAction(sessionEnded());
+
+        await expect(device.logOutreach()).rejects.toMatchObject({ errorCode: "session_changed" });
     });
 
     test("writes only the new entry", async () => {
@@ -115,6 +121,14 @@ describe("sender", () => {
         expect(Date.parse(second.body.sentAt)).toBeGreaterThan(Date.parse(first.body.sentAt));
     });
 
+    test("sends the occurredAt of a draft that has one", async () => {
+        const occurredAt = "2027-10-15T15:58:00.000Z";
+
+        await device.logOutreach({ occurredAt });
+
+        expect(device.fakeApi.getRequests("createOutreach")[0].body.occurredAt).toBe(occurredAt);
+    });
+
     test("sends the entries that follow a refused one", async () => {
         device.fakeApi.setHandler("createOutreach", ({ body }) =>
             body.note === "refused"
@@ -127,6 +141,22 @@ describe("sender", () => {
 
         const syncStates = device.selectState(selectLocalEntries).map((entry) => entry.syncState);
         expect(syncStates).toEqual(["failed", "synced"]);
+    });
+
+    test("sends other voters' entries while one always causes a server error", async () => {
+        device.fakeApi.setHandler("createOutreach", ({ body }) =>
+            body.note === "unprocessable"
+                ? { status: SERVER_ERROR.status, data: { errorCode: "internal_error" } }
+                : { status: 201, data: buildConfirmation(body) },
+        );
+        await device.logOutreach({ note: "unprocessable" });
+        await device.logOutreach({ note: "accepted", voter: buildSavedVoter({ id: "voter-2" }) });
+
+        await jest.advanceTimersByTimeAsync(10_000);
+
+        expect(device.selectState(selectQueuedEntries)).toMatchObject([
+            { note: "unprocessable", syncState: "pending" },
+        ]);
     });
 
     test("retains a refused entry and its reason across a restart", async () => {

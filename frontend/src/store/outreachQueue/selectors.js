@@ -1,4 +1,7 @@
 import { createSelector } from "@reduxjs/toolkit";
+import { groupBy } from "../../utils/collections";
+
+const groupByVoterId = (entries) => groupBy(entries, (entry) => entry.voterId);
 
 /** The pending, failed and recently synced entries of all campaigns, oldest first. */
 export const selectLocalEntries = (state) => state.outreachQueue.entries;
@@ -9,14 +12,7 @@ export const selectQueuedEntries = createSelector([selectLocalEntries], (entries
 );
 
 /** Maps a voter ID to the `entries` argument of `applyQueuedEntries`. */
-export const selectQueuedEntriesByVoterId = createSelector([selectLocalEntries], (entries) => {
-    const entriesByVoterId = {};
-    for (const entry of entries) {
-        entriesByVoterId[entry.voterId] ??= [];
-        entriesByVoterId[entry.voterId].push(entry);
-    }
-    return entriesByVoterId;
-});
+export const selectQueuedEntriesByVoterId = createSelector([selectLocalEntries], groupByVoterId);
 
 /** `(state, receivedAtMs)`: the entries that a server count received at that time lacks. */
 export const selectUncountedEntries = createSelector(
@@ -27,12 +23,36 @@ export const selectUncountedEntries = createSelector(
 
 export const selectHeldClientIds = (state) => state.outreachQueue.heldClientIds;
 
-export const selectNextSendableEntry = (state) =>
-    selectLocalEntries(state).find(
-        ({ syncState, clientId }) =>
-            syncState === "pending" && !selectHeldClientIds(state).includes(clientId),
-    );
+/** The pending entries that can no longer be undone. */
+export const selectSendableEntries = createSelector(
+    [selectLocalEntries, selectHeldClientIds],
+    (entries, heldClientIds) =>
+        entries.filter(
+            ({ syncState, clientId }) =>
+                syncState === "pending" && !heldClientIds.includes(clientId),
+        ),
+);
+
+export const selectSyncedEntries = createSelector([selectLocalEntries], (entries) =>
+    entries.filter((entry) => entry.syncState === "synced"),
+);
 
 export const selectIsQueueLoaded = (state) => state.outreachQueue.isLoaded;
 
 export const selectFailedAttemptCount = (state) => state.outreachQueue.failedAttemptCount;
+
+/** One voter's entries are sent in order, because `contactNumber` counts the earlier ones. */
+const selectOldestEntryPerVoter = createSelector([selectSendableEntries], (entries) =>
+    Object.values(groupByVoterId(entries)).map(([oldestEntry]) => oldestEntry),
+);
+
+/**
+ * The oldest sendable entry, and another voter's after each failed attempt: an entry that a server
+ * or proxy can never process must not block the queue.
+ */
+export const selectNextSendableEntry = (state) => {
+    const entries = selectOldestEntryPerVoter(state);
+    return entries.length > 0
+        ? entries[selectFailedAttemptCount(state) % entries.length]
+        : undefined;
+};

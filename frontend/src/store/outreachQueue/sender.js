@@ -64,7 +64,7 @@ const sendEntry = (entry) => async (dispatch, getState, services) => {
     return false;
 };
 
-/** The one sender. It sends the oldest entry first, and stops at the first transient error. */
+/** The one sender. It sends one entry at a time, and stops at the first transient error. */
 export const sendPendingEntries = createSingleFlightThunk(async (dispatch, getState) => {
     await dispatch(loadOutreachQueue());
     let entry = selectNextSendableEntry(getState());

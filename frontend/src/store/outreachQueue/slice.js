@@ -33,6 +33,8 @@ export const outreachQueueSlice = createSlice({
         hasUnreadableEntries: false,
         /** The consecutive attempts that left an entry pending. */
         failedAttemptCount: 0,
+        /** See `useDeferredRefetch`. */
+        isRefetchDeferred: false,
     },
     reducers: {
         queueLoaded: (state, { payload: { entries, unreadableCount } }) => {
@@ -61,6 +63,9 @@ export const outreachQueueSlice = createSlice({
         attemptFailed: (state) => {
             state.failedAttemptCount += 1;
         },
+        refetchDeferralChanged: (state, { payload: isDeferred }) => {
+            state.isRefetchDeferred = isDeferred;
+        },
         entriesRemoved: (state, { payload: entries }) => {
             const removedIds = new Set(entries.map((entry) => entry.clientId));
             state.entries = original(state).entries.filter(
@@ -79,5 +84,6 @@ export const {
     entryRefused,
     entryRetried,
     attemptFailed,
+    refetchDeferralChanged,
     entriesRemoved,
 } = outreachQueueSlice.actions;

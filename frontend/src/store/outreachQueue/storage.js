@@ -2,14 +2,15 @@
  * Each entry has a storage key of its own. A write therefore costs the same at any queue length,
  * and can never overwrite another entry, readable or not.
  */
+import { listStorageKeys } from "../storageKeys";
+
 const FORMAT_VERSION = 1;
 
 const getKeyPrefix = (userId) => `outreachQueue/${userId}/`;
 
-const getEntryKey = ({ userId, clientId }) => getKeyPrefix(userId) + clientId;
+const getStorageKey = ({ userId, clientId }) => getKeyPrefix(userId) + clientId;
 
-const listEntryKeys = async (storage, userId) =>
-    (await storage.getAllKeys()).filter((key) => key.startsWith(getKeyPrefix(userId)));
+const listEntryKeys = (storage, userId) => listStorageKeys(storage, getKeyPrefix(userId));
 
 /** Returns null if `text` is corrupt or has another format version. */
 const parseEntry = (text) => {
@@ -31,13 +32,13 @@ export const readStoredQueue = async ({ storage }, userId) => {
 export const writeStoredEntries = ({ storage }, entries) =>
     storage.multiSet(
         entries.map((entry) => [
-            getEntryKey(entry),
+            getStorageKey(entry),
             JSON.stringify({ formatVersion: FORMAT_VERSION, entry }),
         ]),
     );
 
 export const deleteStoredEntries = ({ storage }, entries) =>
-    storage.multiRemove(entries.map(getEntryKey));
+    storage.multiRemove(entries.map(getStorageKey));
 
 export const deleteStoredQueue = async ({ storage }, userId) =>
     storage.multiRemove(await listEntryKeys(storage, userId));

@@ -2,7 +2,7 @@ import { createSelector } from "@reduxjs/toolkit";
 import { selectCampaigns, selectCurrentCampaign } from "../campaigns/slice";
 import { selectIsOnline } from "../device/slice";
 import { selectHasWorkingSetWriteFailed } from "../workingSet/selectors";
-import { selectQueuedEntries } from "./selectors";
+import { selectQueuedEntries, selectSendableEntries } from "./selectors";
 
 // Fewer entries, such as those of one door, are sent too quickly to report without a flicker.
 const MIN_BACKLOG_COUNT = 10;
@@ -11,15 +11,13 @@ const MIN_BACKLOG_COUNT = 10;
 export const selectSyncStatus = createSelector(
     [
         (state) => state.outreachQueue,
+        selectSendableEntries,
         selectCurrentCampaign,
         selectIsOnline,
         selectHasWorkingSetWriteFailed,
     ],
-    (queue, campaign, isOnline, hasCacheWriteFailed) => {
+    (queue, sendableEntries, campaign, isOnline, hasCacheWriteFailed) => {
         const pendingEntries = queue.entries.filter((entry) => entry.syncState === "pending");
-        const sendableEntries = pendingEntries.filter(
-            (entry) => !queue.heldClientIds.includes(entry.clientId),
-        );
         const failedEntries = queue.entries.filter(
             (entry) => entry.syncState === "failed" && entry.campaignId === campaign?.id,
         );

@@ -1,3 +1,4 @@
+import { SESSION_CHANGED_ERROR } from "../../api/baseApi";
 import { applyQueuedEntries } from "../../utils/outreach";
 import { selectUserId } from "../session/slice";
 import { selectHeldClientIds, selectLocalEntries, selectQueuedEntriesByVoterId } from "./selectors";
@@ -25,7 +26,7 @@ const buildEntry = ({ voter, ...fields }, state, services) => {
         voterId: voter.id,
         voter: { firstName: voter.firstName, lastName: voter.lastName },
         contactNumber: applyQueuedEntries(voter, earlierEntries).contactCount + 1,
-        occurredAt: new Date().toISOString(),
+        occurredAt: fields.occurredAt ?? new Date().toISOString(),
     };
 };
 
@@ -39,6 +40,9 @@ export const enqueueOutreach =
     (drafts, { holdMs = 0 } = {}) =>
     async (dispatch, getState, services) => {
         const state = getState();
+        if (!selectUserId(state)) {
+            return Promise.reject(SESSION_CHANGED_ERROR);
+        }
         const entries = drafts.map((draft) => buildEntry(draft, state, services));
         await writeStoredEntries(services, entries).catch(rejectWithStorageError);
         if (selectUserId(getState()) === selectUserId(state)) {

@@ -1,7 +1,7 @@
 import { isAnyOf } from "@reduxjs/toolkit";
 import { api } from "../../api";
 import { requestSettled } from "../../api/baseApi";
-import { showInfoToast } from "../../utils/toasts";
+import { hideToast, showInfoToast } from "../../utils/toasts";
 import { appForegrounded, connectionRestored } from "../device/slice";
 import { flushRevocations } from "./revocations";
 import {
@@ -21,8 +21,8 @@ const registerListeners = (startListening) => {
         actionCreator: requestSettled,
         effect: async ({ payload: { error } }, { dispatch, getState }) => {
             if (error?.errorCode === "invalid_session" && selectToken(getState())) {
-                showInfoToast(error.message);
                 await dispatch(endSession());
+                showInfoToast(error.message);
             }
         },
     });
@@ -30,6 +30,8 @@ const registerListeners = (startListening) => {
         actionCreator: sessionEnded,
         effect: (action, { dispatch, extra: services }) => {
             dispatch(api.util.resetApiState());
+            // A toast can name a voter, and its action would run in the next session.
+            hideToast();
             services.files.clearCache();
         },
     });

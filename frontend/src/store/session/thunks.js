@@ -1,9 +1,19 @@
 import { selectIsLockEnabled } from "../lock/slice";
 import { enqueueRevocation, flushRevocations } from "./revocations";
-import { selectToken, selectUser, sessionEnded, sessionStarted } from "./slice";
+import {
+    selectIsSessionRestored,
+    selectToken,
+    selectUser,
+    sessionEnded,
+    sessionStarted,
+} from "./slice";
 import { deleteStoredSession, readStoredSession, writeStoredSession } from "./storage";
 
 export const restoreSession = () => async (dispatch, getState, services) => {
+    // Android can recreate the activity, which mounts the app again on the same store.
+    if (selectIsSessionRestored(getState())) {
+        return;
+    }
     // An unreadable keychain entry is equivalent to no session: signing in replaces it.
     const session = await readStoredSession(services).catch(() => null);
     dispatch(session ? sessionStarted(session) : sessionEnded());

@@ -1,21 +1,41 @@
-import { takeWithinBudget, WORKING_SET_BUDGET_BYTES } from "../../utils/storageBudget";
+import {
+    countJsonBytes,
+    takeWithinBudget,
+    WORKING_SET_BUDGET_BYTES,
+} from "../../utils/storageBudget";
 
-/** A positive rank means that the voter is in the working set only because of tasks. */
-const omitEntryIfCompleted = (voter) =>
-    voter.storageRank > 0 && voter.taskSlots.every((slot) => slot.isCompleted)
-        ? { ...voter, latestEntry: undefined }
-        : voter;
+const omitLatestEntry = ({ latestEntry, ...voter }) => voter;
+
+const countEntryBytes = ({ latestEntry }) => countJsonBytes({ latestEntry });
+
+/** The voter's own fields repeat an entry's result, support level and time, but not its note. */
+const sortByEntryPriority = (voters) => [
+    ...voters.filter(({ latestEntry }) => latestEntry?.note),
+    ...voters.filter(({ latestEntry }) => latestEntry && !latestEntry.note),
+];
 
 /**
- * Returns the voters to save. Above the budget, completed task voters lose their latest entry
- * first, so that finished work never displaces remaining work. Then the highest ranks are omitted.
+ * Returns the voters to save. The budget goes to voters, lowest `storageRank` first, and what
+ * remains to their latest entries, so an entry never displaces a voter.
+ * @param {import("../../api/generated/schema").components["schemas"]["WorkingSetVoter"][]} voters
  */
 export const fitVotersToBudget = (voters) => {
     const rankedVoters = [...voters].sort(
         (first, second) => first.storageRank - second.storageRank,
     );
-    const fittingVoters = takeWithinBudget(rankedVoters, WORKING_SET_BUDGET_BYTES);
-    return fittingVoters.length === voters.length
-        ? fittingVoters
-        : takeWithinBudget(rankedVoters.map(omitEntryIfCompleted), WORKING_SET_BUDGET_BYTES);
+    if (countJsonBytes(rankedVoters) <= WORKING_SET_BUDGET_BYTES) {
+        return rankedVoters;
+    }
+    const votersWithoutEntries = takeWithinBudget(
+        rankedVoters.map(omitLatestEntry),
+        WORKING_SET_BUDGET_BYTES,
+    );
+    const savedVoters = rankedVoters.slice(0, votersWithoutEntries.length);
+    const remainingBytes = WORKING_SET_BUDGET_BYTES - countJsonBytes(votersWithoutEntries);
+    const votersWithSavedEntry = new Set(
+        takeWithinBudget(sortByEntryPriority(savedVoters), remainingBytes, countEntryBytes),
+    );
+    return savedVoters.map((voter) =>
+        votersWithSavedEntry.has(voter) ? voter : omitLatestEntry(voter),
+    );
 };

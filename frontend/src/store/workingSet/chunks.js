@@ -1,3 +1,5 @@
+import { groupBy } from "../../utils/collections";
+
 // 5,000 voters give chunks of about 80 voters, or 50 KB.
 const CHUNK_COUNT = 64;
 
@@ -5,15 +7,9 @@ const CHUNK_COUNT = 64;
 export const getChunkKey = (voterId) => String(parseInt(voterId.slice(-2), 16) % CHUNK_COUNT);
 
 /** @returns {Record<string, object[]>} */
-export const groupIntoChunks = (voters) => {
-    const chunks = {};
-    for (const voter of voters) {
-        const chunkKey = getChunkKey(voter.id);
-        chunks[chunkKey] ??= [];
-        chunks[chunkKey].push(voter);
-    }
-    return chunks;
-};
+export const groupIntoChunks = (voters) => groupBy(voters, (voter) => getChunkKey(voter.id));
 
 export const findVoter = (chunks, voterId) =>
     chunks[getChunkKey(voterId)]?.find((voter) => voter.id === voterId);
+
+export const listVoters = (chunks) => Object.values(chunks).flat();

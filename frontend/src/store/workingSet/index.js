@@ -2,7 +2,7 @@ import { isAnyOf, isFulfilled } from "@reduxjs/toolkit";
 import { campaignAccessEnded } from "../campaigns/actions";
 import { selectCampaigns } from "../campaigns/slice";
 import { appForegrounded, connectionRestored } from "../device/slice";
-import { liveEventReceived, liveUpdatesConnected } from "../liveUpdates/actions";
+import { liveEventReceived, liveUpdatesConnected, VOTER_TOPICS } from "../liveUpdates/actions";
 import { entrySynced } from "../outreachQueue/slice";
 import { registerRecordPersistence } from "../recordPersistence";
 import { sessionStarted } from "../session/slice";
@@ -20,7 +20,6 @@ import { syncWorkingSet } from "./thunks";
 
 const THROTTLE_MS = 1000;
 const RETRY_DELAY_MS = 30_000;
-const VOTER_TOPICS = ["voters", "outreach"];
 const UNRELATED_TOPICS = ["accounts", "notifications"];
 // Any other mutation causes a version check, which downloads nothing if the set is unchanged.
 const UNRELATED_MUTATIONS = [
@@ -36,6 +35,10 @@ const isRelatedMutation = (action) =>
     !UNRELATED_MUTATIONS.includes(action.meta.arg.endpointName);
 
 const invalidateForLiveEvent = ({ payload: event }, { dispatch, getState }) => {
+    // The response to an entry or a void updates the voter.
+    if (event.isOwn && event.topic === "outreach") {
+        return;
+    }
     const state = getState();
     if (VOTER_TOPICS.includes(event.topic) && event.ids.length > 0) {
         // A manager receives the events of every voter, and a volunteer only those of their own.

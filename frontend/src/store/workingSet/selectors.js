@@ -3,9 +3,12 @@
  * new entry repeats only the second, which applies the queued entries.
  */
 import { createSelector } from "@reduxjs/toolkit";
+import { applyPhoneOptOut, isPhoneShared } from "../../utils/contactRestrictions";
+import { isElectionUnclosed } from "../../utils/elections";
 import { applyQueuedEntries } from "../../utils/outreach";
+import { selectCurrentCampaign } from "../campaigns/slice";
 import { selectQueuedEntries, selectQueuedEntriesByVoterId } from "../outreachQueue/selectors";
-import { findVoter } from "./chunks";
+import { findVoter, listVoters } from "./chunks";
 
 const buildTaskVoter = (voter, taskId) => {
     const slot = voter.taskSlots.find((taskSlot) => taskSlot.taskId === taskId);
@@ -16,7 +19,7 @@ const selectChunks = (state) => state.workingSet.chunks;
 const selectMetadata = (state) => state.workingSet.metadata;
 const selectArgument = (state, argument) => argument;
 
-const selectStoredVoters = createSelector([selectChunks], (chunks) => Object.values(chunks).flat());
+const selectStoredVoters = createSelector([selectChunks], listVoters);
 
 /** The voter without queued entries applied. */
 export const selectStoredVoter = (state, voterId) => findVoter(selectChunks(state), voterId);
@@ -39,20 +42,17 @@ const selectStoredTaskVoters = createSelector(
 const selectQueueOverlay = createSelector(
     [selectChunks, selectQueuedEntries, selectQueuedEntriesByVoterId],
     (chunks, entries, entriesByVoterId) => {
-        // A request not to be contacted also covers the housemates who share the number.
-        const optedOutPhones = new Set(
-            entries
-                .filter((entry) => entry.doNotContactReason === "asked")
-                .map((entry) => findVoter(chunks, entry.voterId)?.phoneE164)
-                .filter(Boolean),
-        );
+        const optedOutVoters = entries
+            .filter((entry) => entry.doNotContactReason === "asked")
+            .map((entry) => findVoter(chunks, entry.voterId))
+            .filter(Boolean);
         return (storedVoter) => {
             const voterEntries = entriesByVoterId[storedVoter.id];
             const voter = voterEntries
                 ? applyQueuedEntries(storedVoter, voterEntries)
                 : storedVoter;
-            return optedOutPhones.has(voter.phoneE164)
-                ? { ...voter, phoneRestriction: "opted_out" }
+            return optedOutVoters.some((optedOutVoter) => isPhoneShared(voter, optedOutVoter))
+                ? applyPhoneOptOut(voter)
                 : voter;
         };
     },
@@ -67,6 +67,22 @@ export const selectSavedVoter = createSelector(
 /** `(state, electionId)`: the election's saved voters, unsorted. */
 export const selectSavedVoters = createSelector(
     [selectStoredElectionVoters, selectQueueOverlay],
+    (voters, applyQueue) => voters.map(applyQueue),
+);
+
+const selectStoredCampaignVoters = createSelector(
+    [selectStoredVoters, selectCurrentCampaign],
+    (voters, campaign) => {
+        const electionIds = (campaign?.elections ?? [])
+            .filter(isElectionUnclosed)
+            .map(({ id }) => id);
+        return voters.filter((voter) => electionIds.includes(voter.electionId));
+    },
+);
+
+/** The saved voters of the selected campaign's unclosed elections, unsorted. */
+export const selectSavedCampaignVoters = createSelector(
+    [selectStoredCampaignVoters, selectQueueOverlay],
     (voters, applyQueue) => voters.map(applyQueue),
 );
 

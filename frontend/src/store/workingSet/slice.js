@@ -1,9 +1,9 @@
 import { createSlice, original } from "@reduxjs/toolkit";
 import { copyWithStructuralSharing } from "@reduxjs/toolkit/query/react";
-import { applyEntry } from "../../utils/outreach";
 import { campaignAccessEnded } from "../campaigns/actions";
 import { entrySynced } from "../outreachQueue/slice";
-import { findVoter, getChunkKey, groupIntoChunks } from "./chunks";
+import { findVoter, getChunkKey, groupIntoChunks, listVoters } from "./chunks";
+import { isEntryEffectKnown, listChangedVoters } from "./syncedEntries";
 
 /** Replaces the voter with `voterId`, or removes it if `voter` is undefined. */
 const setVoter = (state, voterId, voter) => {
@@ -33,6 +33,7 @@ export const workingSetSlice = createSlice({
         isStale: false,
         staleVoterIds: [],
         isRefreshing: false,
+        isUpdatingVoters: false,
         error: null,
         hasWriteFailed: false,
     },
@@ -72,27 +73,36 @@ export const workingSetSlice = createSlice({
         votersInvalidated: (state, { payload: voterIds }) => addStaleVoterIds(state, voterIds),
         voterUpdateStarted: (state, { payload: voterIds }) => {
             state.staleVoterIds = state.staleVoterIds.filter((id) => !voterIds.includes(id));
+            state.isUpdatingVoters = true;
         },
         /** Each of `voterIds` that is not among `voters` has left the working set. */
         voterUpdateFinished: (state, { payload: { voterIds, voters } }) => {
             const votersById = new Map(voters.map((voter) => [voter.id, voter]));
             voterIds.forEach((voterId) => setVoter(state, voterId, votersById.get(voterId)));
+            state.isUpdatingVoters = false;
         },
-        voterUpdateFailed: (state, { payload: voterIds }) => addStaleVoterIds(state, voterIds),
+        voterUpdateFailed: (state, { payload: voterIds }) => {
+            addStaleVoterIds(state, voterIds);
+            state.isUpdatingVoters = false;
+        },
     },
     extraReducers: (builder) => {
         builder
             // The action that ends an entry's pending state also saves its effect, so the voter
-            // stays correct if the signal is lost before the update arrives.
+            // stays correct if the signal is then lost.
             .addCase(entrySynced, (state, { payload: entry }) => {
-                const voter = findVoter(original(state).chunks, entry.voterId);
-                if (voter) {
-                    setVoter(state, voter.id, applyEntry(voter, entry));
+                const { chunks } = original(state);
+                listChangedVoters(chunks, entry).forEach((voter) =>
+                    setVoter(state, voter.id, voter),
+                );
+                // The response of a running request can predate the entry.
+                const isFetching = state.isRefreshing || state.isUpdatingVoters;
+                if (isFetching || !isEntryEffectKnown(entry, findVoter(chunks, entry.voterId))) {
+                    addStaleVoterIds(state, [entry.voterId]);
                 }
-                addStaleVoterIds(state, [entry.voterId]);
             })
             .addCase(campaignAccessEnded, (state, { payload: campaign }) => {
-                const voters = Object.values(original(state).chunks).flat();
+                const voters = listVoters(original(state).chunks);
                 setAllVoters(
                     state,
                     voters.filter((voter) => voter.campaignId !== campaign.id),

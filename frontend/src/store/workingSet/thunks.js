@@ -1,4 +1,4 @@
-import { sendSessionRequest } from "../../api/baseApi";
+import { sendSessionRequest, SESSION_CHANGED_ERROR } from "../../api/baseApi";
 import { NETWORK_ERROR } from "../../api/httpClient";
 import { selectUserId } from "../session/slice";
 import { createSingleFlightThunk } from "../singleFlight";
@@ -15,7 +15,7 @@ import {
 
 const MAX_VOTER_IDS_PER_REQUEST = 100;
 
-const isSessionChange = (error) => error.errorCode === "session_changed";
+const isSessionChange = (error) => error.errorCode === SESSION_CHANGED_ERROR.errorCode;
 
 /** Resolves to a WorkingSetPage, or rejects with a RequestError. */
 const fetchPage = (params) => async (dispatch, getState, services) => {
@@ -63,10 +63,10 @@ const downloadWorkingSet = () => async (dispatch, getState) => {
 };
 
 const updateVoters = (voterIds) => async (dispatch) => {
-    dispatch(voterUpdateStarted(voterIds));
     try {
         for (let index = 0; index < voterIds.length; index += MAX_VOTER_IDS_PER_REQUEST) {
             const batchIds = voterIds.slice(index, index + MAX_VOTER_IDS_PER_REQUEST);
+            dispatch(voterUpdateStarted(batchIds));
             const page = await dispatch(fetchPage({ voterId: batchIds }));
             dispatch(voterUpdateFinished({ voterIds: batchIds, voters: page.items }));
         }

@@ -1,4 +1,4 @@
-import { buildCampaign, buildPage, buildUser } from "@kinvass/dev/testing/builders";
+import { buildCampaign, buildPage, buildUser, delayResponse } from "@kinvass/dev/testing/builders";
 import {
     acceptOutreach,
     buildEntry,
@@ -37,8 +37,8 @@ const restartOffline = () => {
     return device.launchStore();
 };
 
-const receiveEvent = (topic, ids) =>
-    device.dispatchAction(liveEventReceived({ topic, campaignId: "campaign-1", ids }));
+const receiveEvent = (topic, ids, { isOwn = false } = {}) =>
+    device.dispatchAction(liveEventReceived({ topic, campaignId: "campaign-1", ids, isOwn }));
 
 beforeEach(async () => {
     device = createStoreDevice();
@@ -141,12 +141,79 @@ describe("updates", () => {
         });
     });
 
+    test("retains a housemate's restriction when the signal is lost after the sync", async () => {
+        await downloadVoters([buildSavedVoter(), buildSavedVoter({ id: "voter-2" })]);
+        acceptOutreach(device.fakeApi);
+        await device.logOutreach({ doNotContactReason: "asked" });
+
+        await restartOffline();
+
+        expect(device.selectState(selectSavedVoter, "voter-2").phoneRestriction).toBe("opted_out");
+    });
+
+    test("does not apply a request to stop to the same number in another campaign", async () => {
+        await downloadVoters([
+            buildSavedVoter(),
+            buildSavedVoter({ id: "voter-2", campaignId: "campaign-2" }),
+        ]);
+
+        await device.logOutreach({ doNotContactReason: "asked" });
+
+        expect(device.selectState(selectSavedVoter, "voter-2").phoneRestriction).toBeNull();
+    });
+
     test("restricts a housemate's shared number after a queued request to stop", async () => {
         await downloadVoters([buildSavedVoter(), buildSavedVoter({ id: "voter-2" })]);
 
         await device.logOutreach({ doNotContactReason: "asked" });
 
         expect(device.selectState(selectSavedVoter, "voter-2").phoneRestriction).toBe("opted_out");
+    });
+});
+
+describe("after a synced entry", () => {
+    const syncEntry = async (fields) => {
+        acceptOutreach(device.fakeApi);
+        await device.logOutreach(fields);
+        await receiveEvent("outreach", ["voter-1"], { isOwn: true });
+        await jest.advanceTimersByTimeAsync(1000);
+    };
+
+    const countVoterRequests = () =>
+        device.fakeApi.getRequests("getWorkingSet").filter(({ params }) => params.voterId).length;
+
+    test("does not request the voter if the entry's effect is known", async () => {
+        await syncEntry({ supportLevel: 4 });
+
+        expect(countVoterRequests()).toBe(0);
+    });
+
+    test.each([{ result: "wrong_number" }, { doNotContactReason: "moved" }])(
+        "requests the voter if the entry has %j",
+        async (fields) => {
+            await syncEntry(fields);
+
+            expect(countVoterRequests()).toBe(1);
+        },
+    );
+
+    test("requests the voter if another entry was counted first", async () => {
+        await downloadVoters([buildSavedVoter({ contactCount: 1 })]);
+
+        await syncEntry({ voter: buildSavedVoter({ contactCount: 0 }) });
+
+        expect(countVoterRequests()).toBe(1);
+    });
+
+    test("requests the voter if an earlier response arrives after the confirmation", async () => {
+        device.fakeApi.setResponse("getWorkingSet", () =>
+            delayResponse(buildPage([buildSavedVoter()]), 500),
+        );
+        await device.dispatchAction(appForegrounded());
+
+        await syncEntry();
+
+        expect(countVoterRequests()).toBe(1);
     });
 });
 
@@ -251,9 +318,26 @@ describe("with a 5,000-voter task", () => {
         expect(device.selectState(selectTaskVoters, "task-1")).toHaveLength(5000);
     });
 
-    test("omits and counts the last voters when long notes exceed the budget", async () => {
-        const latestEntry = buildEntry({ note: "é".repeat(500) });
-        await downloadVoters(buildLargeTaskVoters(5000, { latestEntry }).reverse());
+    test("retains every voter when all have an earlier entry", async () => {
+        await downloadVoters(buildLargeTaskVoters(5000, { latestEntry: buildEntry() }));
+
+        await restartOffline();
+
+        expect(device.selectState(selectTaskVoters, "task-1")).toHaveLength(5000);
+    });
+
+    test("retains an entry with a note in preference to those without one", async () => {
+        const lastVoter = { ...voters.at(-1), latestEntry: buildEntry({ note: "Side door" }) };
+        const otherVoters = buildLargeTaskVoters(4999, { latestEntry: buildEntry() });
+
+        await downloadVoters([...otherVoters, lastVoter]);
+
+        expect(device.selectState(selectSavedVoter, lastVoter.id)).toEqual(lastVoter);
+    });
+
+    test("omits and counts the last voters when long addresses exceed the budget", async () => {
+        const addressLine = "界".repeat(200);
+        await downloadVoters(buildLargeTaskVoters(5000, { addressLine }).reverse());
 
         await restartOffline();
 

@@ -1,5 +1,5 @@
 import { sendSessionRequest } from "../../api/baseApi";
-import { selectIsInBackground, selectIsOnline } from "../device/slice";
+import { selectIsInBackground, selectIsOnline } from "./slice";
 
 const PROBE_INTERVAL_MS = 15_000;
 

@@ -1,0 +1,49 @@
+import { buildDashboard } from "@kinvass/dev/testing/dashboard";
+import { acceptOutreach } from "@kinvass/dev/testing/outreach";
+import { createStoreDevice } from "@kinvass/dev/testing/testStore";
+import { api } from "../../api";
+import { MAX_REFETCH_DEFERRAL_MS } from "./refetch";
+import { refetchDeferralChanged } from "./slice";
+
+let device;
+
+const countDashboardRequests = () => device.fakeApi.getRequests("getDashboard").length;
+
+beforeEach(async () => {
+    device = createStoreDevice();
+    acceptOutreach(device.fakeApi);
+    device.fakeApi.setResponse("getDashboard", buildDashboard());
+    await device.launchStore();
+    await device.dispatchAction(api.endpoints.getDashboard.initiate({ campaignId: "campaign-1" }));
+    device.fakeApi.requests.length = 0;
+});
+
+test("refetches at once after a synced entry", async () => {
+    await device.logOutreach();
+
+    expect(countDashboardRequests()).toBe(1);
+});
+
+describe("while the refetch is deferred", () => {
+    beforeEach(() => device.dispatchAction(refetchDeferralChanged(true)));
+
+    test("refetches once per period during a series of entries", async () => {
+        const entryCount = 10;
+
+        for (let index = 0; index < entryCount; index += 1) {
+            await device.logOutreach();
+            await jest.advanceTimersByTimeAsync(MAX_REFETCH_DEFERRAL_MS / entryCount);
+        }
+
+        expect(countDashboardRequests()).toBe(1);
+    });
+
+    test("refetches when the deferral ends", async () => {
+        await device.logOutreach();
+        expect(countDashboardRequests()).toBe(0);
+
+        await device.dispatchAction(refetchDeferralChanged(false));
+
+        expect(countDashboardRequests()).toBe(1);
+    });
+});
