@@ -2,7 +2,7 @@ import { api } from "../api";
 import { useCampaign } from "./useCampaign";
 import { useSavedQuery } from "./useSavedQuery";
 
-// Without `isFetching`, the refetch after each sent entry causes one render instead of two.
+// Without `isFetching`, a refetch causes one render instead of two.
 const selectFromResult = ({ currentData, error }) => ({ currentData, error });
 
 /**

@@ -1,5 +1,6 @@
 import { useMemo } from "react";
 import { usePullToRefresh } from "./usePullToRefresh";
+import { useRefetch } from "./useRefetch";
 import { useSavedData } from "./useSavedQuery";
 
 /**
@@ -11,7 +12,8 @@ import { useSavedData } from "./useSavedQuery";
  */
 export const usePagedQuery = (endpoint, queryArg, { isSaved, keepsPreviousData, skip } = {}) => {
     const query = endpoint.useInfiniteQuery(queryArg, { skip });
-    const refreshProps = usePullToRefresh(query.refetch);
+    const refetch = useRefetch(endpoint, queryArg);
+    const refreshProps = usePullToRefresh(refetch);
     const firstPageToSave = isSaved ? query.currentData?.pages[0] : undefined;
     const savedPage = useSavedData(endpoint, queryArg, firstPageToSave);
 
@@ -25,7 +27,7 @@ export const usePagedQuery = (endpoint, queryArg, { isSaved, keepsPreviousData, 
         data: mergedPages ?? savedPage,
         error: query.isFetching ? undefined : query.error,
         isFetching: query.isFetching,
-        refetch: query.refetch,
+        refetch,
         listProps: {
             ...refreshProps,
             isLoadingMore: query.isFetchingNextPage,

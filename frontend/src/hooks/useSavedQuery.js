@@ -2,6 +2,7 @@ import { useEffect } from "react";
 import { useDispatch, useSelector } from "react-redux";
 import { selectCurrentCampaign } from "../store/campaigns/slice";
 import { getResponseKey, responseSaved, selectSavedResponse } from "../store/savedResponses/slice";
+import { useRefetch } from "./useRefetch";
 
 /** Saves `data` on the device, and returns the saved copy while `data` is undefined. */
 export const useSavedData = (endpoint, queryArg, data) => {
@@ -22,5 +23,6 @@ export const useSavedData = (endpoint, queryArg, data) => {
 /** Like `endpoint.useQuery`, but `data` falls back to the last response, across restarts too. */
 export const useSavedQuery = (endpoint, queryArg, options) => {
     const query = endpoint.useQuery(queryArg, options);
-    return { ...query, data: useSavedData(endpoint, queryArg, query.currentData) };
+    const refetch = useRefetch(endpoint, queryArg);
+    return { ...query, refetch, data: useSavedData(endpoint, queryArg, query.currentData) };
 };

@@ -1,6 +1,7 @@
 import { HttpStatusCode } from "axios";
 import { api } from "../api";
 import { useMyTasks } from "./useMyTasks";
+import { useRefetch } from "./useRefetch";
 import { useSavedData } from "./useSavedQuery";
 
 /**
@@ -12,12 +13,13 @@ export const useTask = (taskId) => {
     const ownTask = myTasksQuery.data?.find((task) => task.id === taskId);
     const query = api.endpoints.getTask.useQuery({ taskId }, { skip: Boolean(ownTask) });
     const task = useSavedData(api.endpoints.getTask, { taskId }, ownTask ?? query.currentData);
+    const refetchTask = useRefetch(api.endpoints.getTask, { taskId });
     const isUnavailable = query.error?.status === HttpStatusCode.NotFound;
 
     return {
         data: isUnavailable ? undefined : task,
         error: query.error,
         isUnavailable,
-        refetch: ownTask ? myTasksQuery.refetch : query.refetch,
+        refetch: ownTask ? myTasksQuery.refetch : refetchTask,
     };
 };

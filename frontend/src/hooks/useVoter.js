@@ -1,16 +1,18 @@
 import { useMemo } from "react";
 import { useSelector } from "react-redux";
-import { useGetVoterQuery } from "../api";
+import { api, useGetVoterQuery } from "../api";
 import { selectQueuedEntriesByVoterId } from "../store/outreachQueue/selectors";
 import { selectSavedVoter } from "../store/workingSet/selectors";
 import { applyQueuedEntries } from "../utils/outreach";
+import { useRefetch } from "./useRefetch";
 
 /**
  * Returns a query whose `data` is the server's voter, or the saved copy until that arrives. Queued
  * entries are applied to both.
  */
 export const useVoter = (voterId) => {
-    const { currentData: serverVoter, error, isFetching, refetch } = useGetVoterQuery({ voterId });
+    const { currentData: serverVoter, error, isFetching } = useGetVoterQuery({ voterId });
+    const refetch = useRefetch(api.endpoints.getVoter, { voterId });
     const savedVoter = useSelector((state) => selectSavedVoter(state, voterId));
     const entries = useSelector((state) => selectQueuedEntriesByVoterId(state)[voterId]);
 

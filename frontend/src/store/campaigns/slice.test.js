@@ -70,7 +70,9 @@ describe("the selected election", () => {
             buildElection({ id: "election-4", status: "upcoming" }),
         );
 
-        await device.dispatchAction(api.endpoints.createElection.initiate({}));
+        await device.dispatchAction(
+            api.endpoints.createElection.initiate({ electionCreateRequest: {} }),
+        );
 
         expect(device.selectState(selectCurrentElection).id).toBe("election-4");
     });

@@ -1,8 +1,10 @@
 import { createSlice, original } from "@reduxjs/toolkit";
 
+/** @typedef {import("../../api/generated/schema").components["schemas"]} Schemas */
+/** @typedef {Schemas["OutreachRequest"] & LocalEntryFields} QueuedEntry */
+
 /**
- * The fields of OutreachRequest, and these:
- * @typedef {object} QueuedEntry
+ * @typedef {object} LocalEntryFields
  * @property {"pending" | "synced" | "failed"} syncState A synced entry is no longer stored. It
  *     stays in memory until the cached responses include it.
  * @property {string} userId

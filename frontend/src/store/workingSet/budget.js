@@ -17,7 +17,7 @@ const sortByEntryPriority = (voters) => [
 /**
  * Returns the voters to save. The budget goes to voters, lowest `storageRank` first, and what
  * remains to their latest entries, so an entry never displaces a voter.
- * @param {import("../../api/generated/schema").components["schemas"]["WorkingSetVoter"][]} voters
+ * @param {import("./chunks").SavedVoter[]} voters
  */
 export const fitVotersToBudget = (voters) => {
     const rankedVoters = [...voters].sort(
