@@ -14,6 +14,7 @@ import Touchable from "./Touchable";
  */
 const ListRow = ({
     title,
+    titleLineCount,
     titleAccessory,
     subtitle,
     subtitleLineCount,
@@ -40,6 +41,7 @@ const ListRow = ({
                 <View style={styles.titleLine}>
                     <Text
                         variant="titleMedium"
+                        numberOfLines={titleLineCount}
                         style={[styles.title, isDestructive && { color: colors.error }]}
                     >
                         {title}

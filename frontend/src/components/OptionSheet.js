@@ -1,5 +1,6 @@
 import ActionButton from "./ActionButton";
 import BottomSheet from "./BottomSheet";
+import ButtonRow from "./ButtonRow";
 import OptionList from "./OptionList";
 
 /**
@@ -28,10 +29,10 @@ const OptionSheet = ({
     };
 
     const sheetFooter = isMultiple ? (
-        <>
+        <ButtonRow>
             {footer}
             <ActionButton onPress={() => onDismiss()}>Done</ActionButton>
-        </>
+        </ButtonRow>
     ) : (
         footer
     );
