@@ -7,6 +7,7 @@ from http import HTTPStatus
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from limits.errors import StorageError
 from pydantic_core import ErrorDetails
 from sqlalchemy.exc import OperationalError
 from starlette.exceptions import HTTPException
@@ -59,6 +60,12 @@ def _get_field_name(error: ErrorDetails) -> str:
     return [part for part in error["loc"] if isinstance(part, str)][-1]
 
 
+def _create_busy_response() -> JSONResponse:
+    return create_error_response(
+        HTTPStatus.SERVICE_UNAVAILABLE, "server_busy", "The server is busy. Try again shortly."
+    )
+
+
 def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(_: Request, error: ApiError) -> JSONResponse:
@@ -90,9 +97,12 @@ def register_error_handlers(app: FastAPI) -> None:
     async def handle_transient_database_error(_: Request, error: OperationalError) -> JSONResponse:
         """A lock timeout, a deadlock or a lost connection: the caller can retry."""
         logger.warning("Transient database error: %s", error.orig)
-        return create_error_response(
-            HTTPStatus.SERVICE_UNAVAILABLE, "server_busy", "The server is busy. Try again shortly."
-        )
+        return _create_busy_response()
+
+    @app.exception_handler(StorageError)
+    async def handle_rate_limit_storage_error(_: Request, error: StorageError) -> JSONResponse:
+        logger.warning("Rate limit storage error: %s", error.storage_error)
+        return _create_busy_response()
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_: Request, __: Exception) -> JSONResponse:

@@ -20,7 +20,8 @@ class RateLimitRule:
 
 class RateLimiter:
     def __init__(self, storage_url: str) -> None:
-        self._strategy = FixedWindowRateLimiter(storage_from_string(storage_url))
+        storage = storage_from_string(storage_url, wrap_exceptions=True)
+        self._strategy = FixedWindowRateLimiter(storage)
 
     def require_quota(self, rule: RateLimitRule, key: object, *, cost: int = 1) -> None:
         """Raise RateLimitError if `cost` exceeds the remaining quota of `key`. Consume nothing."""

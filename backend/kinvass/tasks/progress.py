@@ -4,16 +4,18 @@ from collections import Counter
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, or_, select
+from sqlalchemy import and_, bindparam, exists, func, or_, select
 from sqlalchemy.orm import Session
 
 from kinvass.access import CampaignAccess
 from kinvass.clock import get_today
+from kinvass.elections.models import Election
 from kinvass.outreach.models import Outreach
+from kinvass.restrictions.models import DoNotContact
 from kinvass.tasks.access import select_tasks
 from kinvass.tasks.models import Task, TaskVoter
 from kinvass.tasks.schemas import AssignmentResponse, TaskFields, TaskResponse
-from kinvass.voters.filters import IS_CONTACTABLE
+from kinvass.voters.filters import IS_DO_NOT_CONTACT
 from kinvass.voters.models import Voter
 
 # OFFSET 0 forces an index lookup per voter. Otherwise PostgreSQL may hash every campaign's entries.
@@ -23,9 +25,17 @@ IS_VOTER_COMPLETED = (
     .offset(0)
     .exists()
 )
+# A restriction follows the person, but must not change the totals of an election that had closed.
+IS_ELECTION_CLOSED_EARLIER = (
+    exists()
+    .where(Election.id == Voter.election_id, Election.closed_at < DoNotContact.created_at)
+    .correlate_except(Election)
+)
 # With a join instead of this subquery, PostgreSQL hashes the whole voters table.
 IS_VOTER_CONTACTABLE = (
-    select(IS_CONTACTABLE).where(Voter.id == TaskVoter.voter_id).scalar_subquery()
+    select(and_(~Voter.has_voted, ~IS_DO_NOT_CONTACT.where(~IS_ELECTION_CLOSED_EARLIER)))
+    .where(Voter.id == TaskVoter.voter_id)
+    .scalar_subquery()
 )
 # A voter who has voted or must not be contacted leaves the list, unless already completed.
 IS_VOTER_LISTED = or_(IS_VOTER_COMPLETED, IS_VOTER_CONTACTABLE)

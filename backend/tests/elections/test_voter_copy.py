@@ -6,6 +6,7 @@ from kinvass.restrictions.models import DoNotContact, DoNotContactReason
 from kinvass.voters.models import Voter
 from tests.support.builders import Team
 from tests.support.elections import create_election, update_election
+from tests.support.outreach import post_outreach
 
 
 def copy_election(team, source_election_id=None, **overrides):
@@ -89,6 +90,28 @@ def test_do_not_contact_applies_to_copy(team, builder):
     [copied_voter] = copy_election(team)
 
     assert copied_voter.do_not_contact_reason == reason
+
+
+def test_outreach_to_copy_keeps_figures_of_source_voter(team, builder):
+    voter = team.add_voter()
+    [copied_voter] = copy_election(team)
+    team.volunteer.post(f"/voters/{copied_voter.id}/claim")
+
+    post_outreach(team.volunteer, copied_voter, supportLevel=5).raise_for_status()
+
+    source_voter = builder.reload_row(voter)
+    assert (source_voter.contact_count, source_voter.support_level) == (0, None)
+
+
+def test_do_not_contact_on_copy_keeps_task_total_of_closed_election(team):
+    task = team.add_task(assignees=[team.volunteer], voters=[team.add_voter()])
+    update_election(team, team.election, status="closed")
+    [copied_voter] = copy_election(team)
+
+    url = f"/voters/{copied_voter.id}/do-not-contact"
+    team.volunteer.put(url, json={"reason": "moved"}).raise_for_status()
+
+    assert team.manager.get(f"/tasks/{task.id}").json()["voterCount"] == 1
 
 
 def test_history_is_visible_on_copy(team):
