@@ -69,6 +69,6 @@ test("notifications that fail to load", async ({ openApp, team }) => {
     await captureScreen(page, "notifications-list-error");
 
     await getButton(page, "Notification settings").click();
-    await expect(getButton(page, "Try again")).toBeVisible();
+    await expect(getButton(page, "Retry")).toBeVisible();
     await captureScreen(page, "notifications-settings-error");
 });

@@ -1,5 +1,6 @@
 import { DarkTheme, DefaultTheme } from "@react-navigation/native";
-import { configureFonts, MD3DarkTheme, MD3LightTheme } from "react-native-paper";
+// Paper's Babel plugin has no mapping for MD3DarkTheme, so importing it would bundle all of Paper.
+import { configureFonts, DefaultTheme as paperTheme } from "react-native-paper";
 import { darkPalette, lightPalette } from "./palettes";
 import { radius } from "./tokens";
 
@@ -35,15 +36,15 @@ const fonts = configureFonts({
     },
 });
 
-const createTheme = (baseTheme, { colors, tones, supportColors, shadows }) => ({
-    ...baseTheme,
+const createTheme = ({ colors, tones, supportColors, shadows }) => ({
+    ...paperTheme,
     roundness: radius.sm,
     fonts,
     tones,
     supportColors,
     shadows,
     colors: {
-        ...baseTheme.colors,
+        ...paperTheme.colors,
         ...colors,
         primaryContainer: tones.primary.background,
         onPrimaryContainer: tones.primary.foreground,
@@ -70,9 +71,9 @@ const createTheme = (baseTheme, { colors, tones, supportColors, shadows }) => ({
     },
 });
 
-export const lightTheme = createTheme(MD3LightTheme, lightPalette);
+export const lightTheme = createTheme(lightPalette);
 
-export const darkTheme = createTheme(MD3DarkTheme, darkPalette);
+export const darkTheme = { ...createTheme(darkPalette), dark: true, mode: "adaptive" };
 
 /** Converts `lightTheme` or `darkTheme` to a React Navigation theme. */
 export const getNavigationTheme = (theme) => ({

@@ -1,4 +1,4 @@
-import { useDeleteCampaignMutation } from "../../api/campaignEndpoints";
+import { useDeleteCampaignMutation } from "../../api/bulkWriteEndpoints";
 import {
     ActionButton,
     FormTextField,
@@ -13,12 +13,9 @@ import {
 import { useCampaign } from "../../hooks/useCampaign";
 import { useRequestForm } from "../../hooks/useRequestForm";
 import { showSuccessToast } from "../../utils/toasts";
-import ManagersOnlyScreen from "./ManagersOnlyScreen";
-
-const TITLE = "Delete campaign";
 
 const CampaignDeletionScreen = ({ navigation }) => {
-    const { campaign, election, isManager } = useCampaign();
+    const { campaign, election } = useCampaign();
     const [deleteCampaign] = useDeleteCampaignMutation();
     const { control, submitForm, isSubmitting } = useRequestForm({
         defaultValues: { name: "" },
@@ -29,13 +26,9 @@ const CampaignDeletionScreen = ({ navigation }) => {
         },
     });
 
-    if (!isManager) {
-        return <ManagersOnlyScreen title={TITLE} />;
-    }
-
     return (
         <Screen
-            header={<ScreenHeader title={TITLE} navigationIcon="close" />}
+            header={<ScreenHeader title="Delete campaign" navigationIcon="close" />}
             footer={
                 <ActionButton variant="destructive" isLoading={isSubmitting} onPress={submitForm}>
                     Delete for everyone
@@ -52,7 +45,7 @@ const CampaignDeletionScreen = ({ navigation }) => {
                     <ListRow
                         title="Export first"
                         subtitle="Keep the voters and outreach as CSV"
-                        leading={<IconCircle icon="tray-arrow-down" />}
+                        leading={<IconCircle icon="export-variant" />}
                         onPress={() => navigation.navigate("Export")}
                     />
                 </RowGroup>

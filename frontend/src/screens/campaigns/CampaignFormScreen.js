@@ -61,7 +61,7 @@ const CampaignFormScreen = ({ navigation, route }) => {
                 label="Campaign name"
                 rules={getFieldRules("CampaignRequest.name")}
                 maxLength={getMaxLength("CampaignRequest.name")}
-                helperText="What volunteers will see, such as Kim for Council"
+                helperText="What volunteers see, such as Kim for Council."
                 autoFocus={!campaign}
                 autoCapitalize="words"
                 enterKeyHint="done"

@@ -52,6 +52,7 @@ test("submits the time zone chosen in the native picker", async () => {
 
     await pressButton(/^Time zone/);
     fireEvent(screen.UNSAFE_getAllByType(Picker)[0], "valueChange", "America/Denver");
+    await pressButton("Done");
 
     expect(await submitNewCampaign(device)).toMatchObject({ timeZone: "America/Denver" });
 });

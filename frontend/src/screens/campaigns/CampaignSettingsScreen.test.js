@@ -1,7 +1,9 @@
 import { pressButton, typeText } from "@kinvass/dev/testing/interactions";
 import { createManagerDevice, setCampaignList } from "@kinvass/dev/testing/members";
+import { buildSavedVoter } from "@kinvass/dev/testing/outreach";
 import { createTestDevice } from "@kinvass/dev/testing/testDevice";
 import { screen } from "@testing-library/react-native";
+import { enqueueOutreach } from "../../store/outreachQueue/thunks";
 
 const deleteCampaign = async (device) => {
     device.fakeApi.setResponse("deleteCampaign", null);
@@ -39,6 +41,20 @@ test("says that leaving needs a connection", async () => {
     await pressButton("Leave");
 
     expect(screen.getByText("Connect to leave the campaign")).toBeOnTheScreen();
+});
+
+test("warns about unsent entries before leaving", async () => {
+    const device = createTestDevice();
+    await device.launchApp("CampaignSettings");
+    await device.setOnline(false);
+    await device.dispatchAction(
+        enqueueOutreach([{ voter: buildSavedVoter(), method: "call", result: "reached" }]),
+    );
+
+    await pressButton("Leave campaign");
+    await pressButton("Leave");
+
+    expect(screen.getByRole("heading", { name: /1 entry/ })).toBeOnTheScreen();
 });
 
 test("leads the only manager to the members instead of leaving", async () => {

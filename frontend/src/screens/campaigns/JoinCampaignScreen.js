@@ -64,7 +64,7 @@ const JoinCampaignForm = ({ navigation, linkedCode }) => {
                 name="inviteCode"
                 label="Invite code"
                 rules={getFieldRules("JoinRequest.inviteCode")}
-                helperText="6 letters and digits, from your campaign manager"
+                helperText="6 letters and digits, from your campaign manager."
                 autoFocus={!linkedCode}
                 autoCapitalize="characters"
                 autoComplete="off"

@@ -38,7 +38,7 @@ const RegionFields = ({ control, deviceTimeZone }) => {
                 label="Country"
                 displayValue={getCountryName(regionField.value)}
                 errorMessage={regionState.error?.message}
-                helperText="For phone numbers that have no country code"
+                helperText="For phone numbers that have no country code."
                 onPress={() => setIsCountrySheetVisible(true)}
             />
             <OptionSheet
@@ -60,7 +60,7 @@ const RegionFields = ({ control, deviceTimeZone }) => {
                 value={timeZoneField.value}
                 onChange={timeZoneField.onChange}
                 errorMessage={timeZoneState.error?.message}
-                helperText="For due dates and the countdown to election day"
+                helperText="For due dates and the countdown to election day."
             />
         </>
     );

@@ -4,6 +4,7 @@ import {
     InitialsAvatar,
     ListRow,
     Screen,
+    ScreenHeader,
     StatusBadge,
     VirtualList,
 } from "../../components";
@@ -14,7 +15,6 @@ import { refreshWorkingSet } from "../../store/workingSet/thunks";
 import { formatRelativeDate } from "../../utils/dates";
 import { isFollowUpDue } from "../../utils/nextVoter";
 import { formatAddress, formatVoterName } from "../../utils/voters";
-import ElectionHeader from "../elections/ElectionHeader";
 
 const FollowUpListScreen = ({ navigation }) => {
     const dispatch = useDispatch();
@@ -25,6 +25,7 @@ const FollowUpListScreen = ({ navigation }) => {
     const renderVoter = (voter) => (
         <ListRow
             title={formatVoterName(voter)}
+            titleLineCount={2}
             subtitle={voter.latestEntry?.note || formatAddress(voter)}
             subtitleLineCount={2}
             leading={<InitialsAvatar name={formatVoterName(voter)} tone="primary" />}
@@ -40,7 +41,7 @@ const FollowUpListScreen = ({ navigation }) => {
 
     return (
         <Screen
-            header={<ElectionHeader title="Follow-ups" navigationIcon="back" />}
+            header={<ScreenHeader title="Follow-ups" navigationIcon="back" />}
             isScrollable={false}
         >
             {voters.length > 0 ? (
@@ -51,6 +52,8 @@ const FollowUpListScreen = ({ navigation }) => {
                     tone="success"
                     title="No follow-ups"
                     message="Pick a follow-up date when you log outreach, and we'll remind you."
+                    actionLabel="Browse voters"
+                    onPressAction={() => navigation.popTo("CampaignTabs", { screen: "VotersTab" })}
                 />
             )}
         </Screen>

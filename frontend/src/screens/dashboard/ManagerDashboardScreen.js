@@ -9,6 +9,7 @@ import Leaderboard from "./Leaderboard";
 import ManagerShortcuts from "./ManagerShortcuts";
 import MyTaskSection from "./MyTaskSection";
 import SetupSection from "./SetupSection";
+import UpNextSection from "./UpNextSection";
 
 const ManagerDashboardScreen = () => {
     const { campaign } = useCampaign();
@@ -21,24 +22,29 @@ const ManagerDashboardScreen = () => {
         );
     };
 
+    const renderOverview = ({ setup, elections, activity }) => (
+        <>
+            <SetupSection setup={setup} />
+            {elections.map(renderElection)}
+            {elections.length === 0 && <ElectionTiles />}
+            <ActivityChart days={activity.days} />
+            <Leaderboard activity={activity} />
+        </>
+    );
+
     return (
         <DashboardFrame subtitle="Manager">
-            {({ overview }, myTasks) =>
-                // The saved dashboard of a newly promoted member has no overview.
-                overview && (
-                    <>
-                        <SetupSection setup={overview.setup} />
-                        {overview.elections.map(renderElection)}
-                        {overview.elections.length === 0 && <ElectionTiles />}
-                        <ActivityChart days={overview.activity.days} />
-                        <Leaderboard activity={overview.activity} />
-                        <MyTaskSection tasks={myTasks} />
-                        <FollowUpLink />
-                        <PushPermissionCard />
-                        <ManagerShortcuts />
-                    </>
-                )
-            }
+            {({ overview }, myTasks) => (
+                <>
+                    {/* The saved dashboard of a newly promoted member has no overview. */}
+                    {overview ? renderOverview(overview) : null}
+                    <UpNextSection tasks={myTasks} />
+                    <FollowUpLink />
+                    <MyTaskSection tasks={myTasks} />
+                    <ManagerShortcuts />
+                    <PushPermissionCard />
+                </>
+            )}
         </DashboardFrame>
     );
 };

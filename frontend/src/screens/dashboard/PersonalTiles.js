@@ -6,6 +6,7 @@ import { useCampaign } from "../../hooks/useCampaign";
 const PersonalTiles = ({ counts }) => {
     const navigation = useNavigation();
     const { election } = useCampaign();
+    const matchCount = counts.suggestedMatchCountByElectionId[election.id] ?? 0;
 
     return (
         <TileRow>
@@ -25,15 +26,15 @@ const PersonalTiles = ({ counts }) => {
                 }
             />
             <StatTile
-                value={counts.suggestedMatchCountByElectionId[election.id] ?? 0}
+                value={matchCount}
                 label="Matches to review"
-                tone="secondary"
+                tone={matchCount > 0 ? "secondary" : undefined}
                 onPress={() => navigation.navigate("MatchesTab", { status: "suggested" })}
             />
             <StatTile
                 value={counts.weekOutreachCount}
                 label="Outreach this week"
-                tone="success"
+                tone={counts.weekOutreachCount > 0 ? "success" : undefined}
                 onPress={() => navigation.navigate("MyActivity", { since: counts.weekStartDate })}
             />
         </TileRow>

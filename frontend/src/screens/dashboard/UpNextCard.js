@@ -1,62 +1,27 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
-import {
-    ActionButton,
-    ButtonRow,
-    HeroCard,
-    InitialsAvatar,
-    ListRow,
-    SecondaryText,
-} from "../../components";
-import { useVoterContact } from "../../hooks/useVoterContact";
+import { HeroCard, InitialsAvatar, ListRow, SecondaryText } from "../../components";
 import { spacing } from "../../theme";
 import { formatVoterName } from "../../utils/voters";
+import UpNextActions from "./UpNextActions";
 
-const UpNextCard = ({ voter, reason, taskId }) => {
+/** `task` is the user's task that lists `voter`, if there is one. */
+const UpNextCard = ({ voter, reason, task }) => {
     const navigation = useNavigation();
-    const { restrictionMessage, startCall, startText } = useVoterContact(voter, { taskId });
     const name = formatVoterName(voter);
-    const params = { voterId: voter.id, taskId };
 
     return (
         <HeroCard style={styles.card}>
             <SecondaryText>Up next</SecondaryText>
             <ListRow
                 title={name}
+                titleLineCount={2}
                 subtitle={reason}
                 leading={<InitialsAvatar name={name} size={48} tone="tertiary" />}
                 isPadded={false}
-                onPress={() => navigation.navigate("VoterDetail", params)}
+                onPress={() => navigation.navigate("VoterDetail", { voterId: voter.id })}
             />
-            {voter.phoneE164 && !restrictionMessage ? (
-                <ButtonRow>
-                    <ActionButton
-                        variant="onHero"
-                        icon="phone"
-                        isCompact
-                        onPress={() => startCall()}
-                    >
-                        Call
-                    </ActionButton>
-                    <ActionButton
-                        variant="onHero"
-                        icon="message-text"
-                        isCompact
-                        onPress={() => startText()}
-                    >
-                        Text
-                    </ActionButton>
-                </ButtonRow>
-            ) : (
-                <ActionButton
-                    variant="onHero"
-                    icon="pencil-plus-outline"
-                    isCompact
-                    onPress={() => navigation.navigate("LogOutreach", params)}
-                >
-                    Log outreach
-                </ActionButton>
-            )}
+            <UpNextActions voter={voter} task={task} />
         </HeroCard>
     );
 };

@@ -1,42 +1,16 @@
-import { useNavigation } from "@react-navigation/native";
-import { Text } from "react-native-paper";
-import { ActionButton, ButtonRow, HeroCard, SecondaryText } from "../../components";
 import { useNextVoter } from "../../hooks/useNextVoter";
 import UpNextCard from "./UpNextCard";
 
-/** The best voter to contact or, if there is none, the ways to find one. */
-const UpNextSection = () => {
-    const navigation = useNavigation();
+/** The best voter to contact or, if there is none, `emptyState`. */
+const UpNextSection = ({ tasks, emptyState = null }) => {
     const { isKnown, suggestion } = useNextVoter();
-
-    if (suggestion) {
-        return <UpNextCard {...suggestion} />;
+    if (!suggestion) {
+        return isKnown ? emptyState : null;
     }
+
+    const { voter, reason, taskId } = suggestion;
     return (
-        isKnown && (
-            <HeroCard>
-                <Text variant="titleLarge">Who will you talk to next?</Text>
-                <SecondaryText>
-                    Nobody is waiting on you. Start with people you know, or claim a few voters.
-                </SecondaryText>
-                <ButtonRow>
-                    <ActionButton
-                        variant="onHero"
-                        isCompact
-                        onPress={() => navigation.navigate("MatchesTab")}
-                    >
-                        Find my friends
-                    </ActionButton>
-                    <ActionButton
-                        variant="onHero"
-                        isCompact
-                        onPress={() => navigation.navigate("VotersTab")}
-                    >
-                        Browse voters
-                    </ActionButton>
-                </ButtonRow>
-            </HeroCard>
-        )
+        <UpNextCard voter={voter} reason={reason} task={tasks?.find(({ id }) => id === taskId)} />
     );
 };
 

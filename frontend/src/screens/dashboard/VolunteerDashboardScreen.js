@@ -5,6 +5,7 @@ import ClosedElectionNotice from "../elections/ClosedElectionNotice";
 import NoElectionState from "../elections/NoElectionState";
 import PushPermissionCard from "../notifications/PushPermissionCard";
 import DashboardFrame from "./DashboardFrame";
+import FindVotersCard from "./FindVotersCard";
 import FollowUpLink from "./FollowUpLink";
 import MyTaskSection from "./MyTaskSection";
 import PersonalTiles from "./PersonalTiles";
@@ -26,11 +27,13 @@ const VolunteerDashboardScreen = () => {
                 election ? (
                     <>
                         <ClosedElectionNotice electionId={election.id} />
-                        {hasUnclosedElection && <UpNextSection />}
+                        {hasUnclosedElection && (
+                            <UpNextSection tasks={myTasks} emptyState={<FindVotersCard />} />
+                        )}
                         <PersonalTiles counts={personal} />
-                        <PushPermissionCard />
                         <FollowUpLink />
                         <MyTaskSection tasks={myTasks} />
+                        <PushPermissionCard />
                     </>
                 ) : (
                     <NoElectionState />

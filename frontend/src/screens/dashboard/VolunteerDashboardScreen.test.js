@@ -1,6 +1,7 @@
 import { buildDashboard } from "@kinvass/dev/testing/dashboard";
 import { pressButton } from "@kinvass/dev/testing/interactions";
-import { buildSavedVoter, setWorkingSet } from "@kinvass/dev/testing/outreach";
+import { buildSavedVoter, buildTaskSlot, setWorkingSet } from "@kinvass/dev/testing/outreach";
+import { buildTask, setTasks } from "@kinvass/dev/testing/tasks";
 import { createTestDevice } from "@kinvass/dev/testing/testDevice";
 import { screen } from "@testing-library/react-native";
 import { enqueueOutreach } from "../../store/outreachQueue/thunks";
@@ -11,10 +12,11 @@ const FOLLOW_UP_VOTER = buildSavedVoter({
     followUpDate: "2027-10-15",
 });
 
-const launchDashboard = async (voters = [FOLLOW_UP_VOTER]) => {
+const launchDashboard = async (voters = [FOLLOW_UP_VOTER], tasks = []) => {
     const device = createTestDevice();
     device.fakeApi.setResponse("getDashboard", buildDashboard());
     setWorkingSet(device.fakeApi, voters);
+    setTasks(device.fakeApi, tasks);
     await device.launchApp();
     return device;
 };
@@ -40,6 +42,23 @@ test("Call dials the voter of Up next", async () => {
     await pressButton("Call");
 
     expect(services.phone.calls).toEqual(["+12025550143"]);
+});
+
+test("Call asks for a claim when the follow-up's voter is unclaimed", async () => {
+    await launchDashboard([{ ...FOLLOW_UP_VOTER, claimedBy: null }]);
+
+    await pressButton("Call");
+
+    expect(screen.getByRole("button", { name: "Claim and call" })).toBeOnTheScreen();
+});
+
+test("Up next leads to the task of a canvass voter", async () => {
+    const voter = buildSavedVoter({ assignedTaskId: "task-1", taskSlots: [buildTaskSlot()] });
+    await launchDashboard([voter], [buildTask({ voterCount: 1 })]);
+
+    await pressButton(/^Open task$/);
+
+    expect(screen.getByRole("button", { name: "Start" })).toBeOnTheScreen();
 });
 
 test("offers contact matching when there is no voter to contact", async () => {

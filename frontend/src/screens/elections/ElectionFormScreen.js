@@ -1,5 +1,5 @@
 import { Controller, useWatch } from "react-hook-form";
-import { useCreateElectionMutation, useUpdateElectionMutation } from "../../api/campaignEndpoints";
+import { useCreateElectionMutation, useUpdateElectionMutation } from "../../api/bulkWriteEndpoints";
 import { getFieldRules, getMaxLength } from "../../api/fieldRules";
 import { ActionButton, DateField, FormTextField, Screen, ScreenHeader } from "../../components";
 import { useCampaign } from "../../hooks/useCampaign";
@@ -8,7 +8,6 @@ import { useRequestForm } from "../../hooks/useRequestForm";
 import { useServices } from "../../hooks/useServices";
 import { proposeElectionStatus } from "../../utils/elections";
 import { showSuccessToast } from "../../utils/toasts";
-import ManagersOnlyScreen from "../campaigns/ManagersOnlyScreen";
 import ElectionStatusField from "./ElectionStatusField";
 import SourceElectionField from "./SourceElectionField";
 
@@ -21,7 +20,7 @@ const CLOSE_DIALOG = {
 
 /** Creates an election, or edits the one with `route.params.electionId`. */
 const ElectionFormScreen = ({ navigation, route }) => {
-    const { campaign, isManager } = useCampaign();
+    const { campaign } = useCampaign();
     const { haptics } = useServices();
     const requestConfirmation = useConfirmation();
     const [createElection] = useCreateElectionMutation();
@@ -59,10 +58,6 @@ const ElectionFormScreen = ({ navigation, route }) => {
     const title = election ? "Edit election" : "New election";
     const submitLabel = election ? "Save" : "Add election";
 
-    if (!isManager) {
-        return <ManagersOnlyScreen title={title} />;
-    }
-
     return (
         <Screen
             header={<ScreenHeader title={title} navigationIcon="close" />}
@@ -76,7 +71,7 @@ const ElectionFormScreen = ({ navigation, route }) => {
                 control={control}
                 name="name"
                 label="Election name"
-                helperText="Such as Primary or General election"
+                helperText="Such as Primary or General election."
                 rules={getFieldRules("ElectionUpdateRequest.name")}
                 maxLength={getMaxLength("ElectionUpdateRequest.name")}
                 autoFocus={!election}

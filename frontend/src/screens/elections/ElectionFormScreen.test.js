@@ -2,7 +2,7 @@ import { buildElection } from "@kinvass/dev/testing/builders";
 import { pressButton, pressControl, typeText } from "@kinvass/dev/testing/interactions";
 import { createManagerDevice } from "@kinvass/dev/testing/members";
 import { screen } from "@testing-library/react-native";
-import { BULK_WRITE_TIMEOUT_MS } from "../../api/campaignEndpoints";
+import { BULK_WRITE_TIMEOUT_MS } from "../../api/bulkWriteEndpoints";
 
 const fillNewElection = async (device) => {
     await device.launchApp("ElectionList");

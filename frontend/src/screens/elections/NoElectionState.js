@@ -17,6 +17,7 @@ const NoElectionState = () => {
                     : "Voters and tasks appear once your manager adds an election."
             }
             actionLabel={isManager ? "Add an election" : undefined}
+            actionVariant="primary"
             onPressAction={() => navigation.navigate("ElectionForm")}
         />
     );

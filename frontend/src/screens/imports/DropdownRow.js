@@ -39,6 +39,7 @@ const styles = StyleSheet.create({
         maxWidth: "100%",
         minHeight: 36,
         paddingLeft: spacing.sm,
+        paddingRight: 2,
     },
     value: { flexShrink: 1, minWidth: 0 },
 });

@@ -65,7 +65,7 @@ const ExportForm = ({ header, voterFilter }) => {
 
     const footer = download.isRunning ? (
         <>
-            <ActionButton variant="text" onPress={download.resetTransfer}>
+            <ActionButton variant="outlined" onPress={download.resetTransfer}>
                 Cancel
             </ActionButton>
             <ActionButton isLoading>Downloading, {formatFileSize(download.byteCount)}</ActionButton>

@@ -13,6 +13,7 @@ const MatchedContact = ({ contact }) => {
     return (
         <ListRow
             title={contact.displayName}
+            titleLineCount={2}
             subtitle={isNarrow ? null : "In your contacts"}
             leading={<InitialsAvatar name={contact.displayName} />}
             trailing={isNarrow ? null : badge}

@@ -62,7 +62,12 @@ const NotificationListScreen = ({ navigation }) => {
     return (
         <Screen header={header} footer={footer} isScrollable={false}>
             <PushPermissionNotice />
-            <QueryContent query={query} errorTitle="Couldn't load notifications">
+            <QueryContent
+                query={query}
+                errorTitle="Couldn't load notifications"
+                isEmpty={({ items }) => items.length === 0}
+                emptyState={emptyState}
+            >
                 {({ items }) => (
                     <VirtualList
                         items={items}
@@ -72,7 +77,6 @@ const NotificationListScreen = ({ navigation }) => {
                                 onPress={() => dispatch(openNotification(notification))}
                             />
                         )}
-                        emptyState={emptyState}
                         {...query.listProps}
                     />
                 )}

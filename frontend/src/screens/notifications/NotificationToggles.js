@@ -21,7 +21,7 @@ const SwitchGroup = () => {
                 tone="error"
                 icon="alert-circle-outline"
                 message="Couldn't load your notification choices."
-                actionLabel="Try again"
+                actionLabel="Retry"
                 onPressAction={() => refetch()}
             />
         );

@@ -44,7 +44,7 @@ test("loads the settings again after an error", async () => {
     await device.launchApp("Settings");
     device.fakeApi.setResponse("getNotificationSettings", { mutedTypes: [] });
 
-    await pressButton("Try again");
+    await pressButton("Retry");
 
     expect(getSwitch("New tasks")).toBeChecked();
 });

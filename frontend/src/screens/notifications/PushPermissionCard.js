@@ -20,11 +20,11 @@ const PushPermissionCard = () => {
                 isPadded={false}
                 leading={<IconCircle icon="bell-ring-outline" />}
                 title="Get alerts on this phone"
-                subtitle="Know when you get a new task, and when a task or follow-up is due."
+                subtitle="Hear about new tasks, due dates and follow-ups."
             />
             <ButtonRow>
                 <ActionButton
-                    variant="text"
+                    variant="outlined"
                     isCompact
                     onPress={() => dispatch(permissionCardDismissed())}
                 >

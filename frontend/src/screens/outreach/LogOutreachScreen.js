@@ -1,4 +1,4 @@
-import { useRef } from "react";
+import { useRef, useState } from "react";
 import { useDispatch } from "react-redux";
 import {
     ActionButton,
@@ -23,6 +23,8 @@ const LogOutreachScreen = ({ navigation, route }) => {
     const { haptics } = useServices();
     const { isElectionClosed } = useCampaign();
     const scrollRef = useRef(null);
+    // The conversation precedes the form, and a claim or task can end while the user types.
+    const [occurredAt] = useState(() => new Date().toISOString());
     const voterQuery = useVoter(voterId);
     const voter = voterQuery.data;
     const isEditable = Boolean(voter) && !isElectionClosed(voter.electionId);
@@ -37,7 +39,7 @@ const LogOutreachScreen = ({ navigation, route }) => {
             doNotContactReason: null,
         },
         onSubmit: async (values) => {
-            await dispatch(enqueueOutreach([{ voter, taskId, ...values }]));
+            await dispatch(enqueueOutreach([{ voter, taskId, occurredAt, ...values }]));
             haptics.signalSuccess();
             navigation.goBack();
         },

@@ -62,7 +62,7 @@ const OutreachHistory = ({ voter }) => {
                     tone="error"
                     icon="cloud-alert-outline"
                     message="Couldn't load the history."
-                    actionLabel="Try again"
+                    actionLabel="Retry"
                     onPressAction={refetch}
                 />
             ) : null}

@@ -65,7 +65,7 @@ const SyncBanner = () => {
             <NoticeBanner
                 icon="alert-outline"
                 message="Your voters aren't saved for offline use. Free up some space."
-                actionLabel="Try again"
+                actionLabel="Retry"
                 onPressAction={() => dispatch(refreshWorkingSet())}
             />
         );

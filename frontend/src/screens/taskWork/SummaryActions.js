@@ -13,14 +13,14 @@ const SummaryActions = ({ taskId, skippedCount, unsavedCount, onRevisitSkipped }
 
     return (
         <>
-            {skippedCount > 0 ? (
-                <ActionButton variant="tonal" onPress={onRevisitSkipped}>
-                    Go back to skipped voters
-                </ActionButton>
-            ) : null}
             <ActionButton isLoading={isCompleting} onPress={markDone}>
                 Mark done
             </ActionButton>
+            {skippedCount > 0 ? (
+                <ActionButton variant="outlined" onPress={onRevisitSkipped}>
+                    Go back to skipped voters
+                </ActionButton>
+            ) : null}
         </>
     );
 };

@@ -43,7 +43,7 @@ const TaskWorkContent = ({ task }) => {
                             ? "This task was cancelled"
                             : "This task has ended"
                     }
-                    message="The results you recorded are kept."
+                    message="The results you logged are kept."
                     actionLabel="Back to the task"
                     onPressAction={navigation.goBack}
                 />

@@ -1,13 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useRef, useState } from "react";
 import { useWindowDimensions } from "react-native";
-import Toast from "react-native-toast-message";
 import { HeaderAction, NoticeBanner, Screen, ScreenHeader } from "../../components";
 import { useCampaign } from "../../hooks/useCampaign";
 import { useStableCallback } from "../../hooks/useStableCallback";
 import { getTaskMethod, isPhoneTaskType } from "../../utils/tasks";
 import { fillScript, joinScriptSegments } from "../../utils/taskScripts";
 import { formatQuantity } from "../../utils/text";
+import { hideToast } from "../../utils/toasts";
 import { countCompletedSlots, findHousemates } from "../../utils/workList";
 import ScriptCard from "../tasks/ScriptCard";
 import TaskProgressMeter from "../tasks/TaskProgressMeter";
@@ -73,7 +73,7 @@ const WorkSession = ({ task, workList, unsavedCount }) => {
 
     const openList = () => {
         // The Undo toast would cover rows in the middle of the sheet.
-        Toast.hide();
+        hideToast();
         setIsListVisible(true);
     };
 

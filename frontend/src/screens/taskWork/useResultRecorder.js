@@ -1,14 +1,13 @@
-import Toast from "react-native-toast-message";
 import { useDispatch } from "react-redux";
+import { useDeferredRefetch } from "../../hooks/useDeferredRefetch";
 import { useServices } from "../../hooks/useServices";
 import { enqueueOutreach, undoEntries } from "../../store/outreachQueue/thunks";
+import { yieldToEventLoop } from "../../utils/eventLoop";
 import { getTaskMethod } from "../../utils/tasks";
-import { showErrorToast, showInfoToast } from "../../utils/toasts";
+import { showActionToast, showErrorToast, showInfoToast } from "../../utils/toasts";
 import { formatVoterName } from "../../utils/voters";
 
 export const UNDO_WINDOW_MS = 5000;
-
-const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve, 0));
 
 const describeVoters = ([firstVoter, ...otherVoters]) =>
     formatVoterName(firstVoter) + (otherVoters.length > 0 ? ` +${otherVoters.length}` : "");
@@ -20,6 +19,7 @@ const describeVoters = ([firstVoter, ...otherVoters]) =>
 export const useResultRecorder = (task) => {
     const dispatch = useDispatch();
     const { haptics } = useServices();
+    useDeferredRefetch();
 
     const undoResult = async (clientIds, onWithdrawn) => {
         if (await dispatch(undoEntries(clientIds))) {
@@ -38,14 +38,10 @@ export const useResultRecorder = (task) => {
             const drafts = voters.map((voter) => ({ voter, ...fields }));
             const clientIds = await dispatch(enqueueOutreach(drafts, { holdMs: UNDO_WINDOW_MS }));
             haptics.signalSuccess();
-            Toast.show({
-                type: "success",
-                text1: `Saved: ${describeVoters(voters)}, ${label.toLowerCase()}`,
+            showActionToast(`Saved: ${describeVoters(voters)}, ${label.toLowerCase()}`, {
+                actionLabel: "Undo",
+                onPressAction: () => undoResult(clientIds, onWithdrawn),
                 visibilityTime: UNDO_WINDOW_MS,
-                props: {
-                    actionLabel: "Undo",
-                    onPressAction: () => undoResult(clientIds, onWithdrawn),
-                },
             });
         } catch (error) {
             onWithdrawn();

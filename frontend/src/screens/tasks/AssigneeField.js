@@ -3,7 +3,7 @@ import { FieldError, IconCircle, ListRow } from "../../components";
 import { useMembers } from "../../hooks/useMembers";
 import { toggleValue } from "../../utils/options";
 import { abbreviateName, formatQuantity } from "../../utils/text";
-import MemberSheet from "./MemberSheet";
+import MemberPickerSheet from "./MemberPickerSheet";
 
 const AssigneeField = ({ assigneeIds, errorMessage, onChange }) => {
     const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -29,7 +29,7 @@ const AssigneeField = ({ assigneeIds, errorMessage, onChange }) => {
                 <FieldError message={errorMessage} />
             </ListRow>
             {isSheetVisible ? (
-                <MemberSheet
+                <MemberPickerSheet
                     isMultiple
                     title="Assign to"
                     selectedValues={assigneeIds}

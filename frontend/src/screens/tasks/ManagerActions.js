@@ -10,7 +10,7 @@ import { showSuccessToast } from "../../utils/toasts";
 
 const CANCEL_DIALOG = {
     title: "Cancel this task?",
-    message: "Volunteers can't work on it anymore. The results they recorded are kept.",
+    message: "Volunteers can't work on it anymore. The results they logged are kept.",
     confirmLabel: "Cancel task",
     cancelLabel: "Keep task",
     isDestructive: true,

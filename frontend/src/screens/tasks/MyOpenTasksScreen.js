@@ -21,10 +21,11 @@ const MyOpenTasksScreen = ({ navigation }) => {
                 query={{ data: tasks && { items: tasks }, error, refetch, listProps }}
                 emptyState={
                     <EmptyState
-                        icon="clipboard-check-outline"
+                        icon="check-all"
+                        tone="success"
                         title="You're all caught up"
                         message="We'll tell you when a new task arrives."
-                        actionLabel="Find voters to contact"
+                        actionLabel="Browse voters"
                         onPressAction={() =>
                             navigation.popTo("CampaignTabs", { screen: "VotersTab" })
                         }

@@ -14,7 +14,7 @@ import { findOption } from "../../utils/options";
 import { TASK_STATUS_OPTIONS } from "../../utils/tasks";
 import { formatQuantity } from "../../utils/text";
 import { showSuccessToast } from "../../utils/toasts";
-import MemberSheet from "./MemberSheet";
+import MemberPickerSheet from "./MemberPickerSheet";
 import TaskProgressMeter from "./TaskProgressMeter";
 
 const COLLAPSED_ROW_COUNT = 8;
@@ -97,7 +97,7 @@ const TaskAssignees = ({ task, canManage }) => {
                 ))}
             </RowGroup>
             {handoverSource ? (
-                <MemberSheet
+                <MemberPickerSheet
                     title={`Hand ${describeRemainingWork(handoverSource)} to`}
                     excludedUserId={handoverSource.userId}
                     onSelect={submitHandover}

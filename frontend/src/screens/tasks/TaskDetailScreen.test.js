@@ -77,7 +77,7 @@ test("shows the result of each recorded voter", async () => {
         buildPage([{ voter: buildVoter(), assigneeId: "user-1", result: "refused" }]),
     );
 
-    await pressControl("radio", "Recorded");
+    await pressControl("radio", "Logged");
 
     expect(screen.getByRole("button", { name: /Elena Ruiz/ })).toHaveTextContent(/Refused/);
 });

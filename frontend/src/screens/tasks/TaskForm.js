@@ -74,7 +74,7 @@ const TaskForm = ({ task, voterFilter }) => {
                     isLoading={isSubmitting}
                     onPress={submitForm}
                 >
-                    {task ? "Save changes" : createLabel}
+                    {task ? "Save" : createLabel}
                 </ActionButton>
             }
         >

@@ -94,7 +94,7 @@ test("an edit of the title leaves the voters unchanged", async () => {
     const device = await openForm({ taskId: "task-1" });
     await typeText("Title", "Knock again");
 
-    await pressButton("Save changes");
+    await pressButton("Save");
 
     expect(getLastBody(device, "updateTask")).toMatchObject({
         title: "Knock again",
@@ -113,7 +113,7 @@ test("picking by hand in an edit adds to the current voters", async () => {
     await pressControl("checkbox", /Elena Ruiz/);
     await pressButton("Use 2 voters");
 
-    await pressButton("Save changes");
+    await pressButton("Save");
 
     expect(getLastBody(device, "updateTask").voterIds).toEqual(["voter-9", "voter-1"]);
 });

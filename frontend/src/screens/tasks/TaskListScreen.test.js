@@ -17,6 +17,12 @@ test("a volunteer without tasks is pointed to their contacts", async () => {
     expect(screen.getByRole("button", { name: "Find my friends" })).toBeOnTheScreen();
 });
 
+test("a volunteer is told about open tasks of another election", async () => {
+    await openTaskList(createTestDevice(), [buildTask({ electionId: "election-2" })]);
+
+    expect(screen.getByText("You have 1 open task outside this election.")).toBeOnTheScreen();
+});
+
 test("a volunteer sees the progress of their own share", async () => {
     const assignments = [buildAssignment({ voterCount: 20, completedCount: 3 })];
 

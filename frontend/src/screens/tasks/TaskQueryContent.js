@@ -18,7 +18,7 @@ const TaskQueryContent = ({ query, navigationIcon, children }) => {
                     icon="clipboard-off-outline"
                     tone="neutral"
                     title="This task isn't available"
-                    message="It may have been given to someone else. Results you recorded are kept."
+                    message="It may have been given to someone else. The results you logged are kept."
                     actionLabel="Go to tasks"
                     onPressAction={() => navigation.popTo("CampaignTabs", { screen: "TasksTab" })}
                 />

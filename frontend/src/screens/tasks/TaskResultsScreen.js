@@ -5,10 +5,17 @@ import { usePagedQuery } from "../../hooks/usePagedQuery";
 import { formatQuantity } from "../../utils/text";
 import TaskCardList from "./TaskCardList";
 
-const EMPTY_TITLES = {
-    unfinished: "No open tasks",
-    overdue: "Nothing is overdue",
-    done: "No tasks done yet",
+const EMPTY_STATES = {
+    unfinished: { title: "No open tasks", message: "Assign one to keep your volunteers going." },
+    overdue: {
+        tone: "success",
+        title: "Nothing is overdue",
+        message: "Tasks appear here when they pass their due date.",
+    },
+    done: {
+        title: "No tasks done yet",
+        message: "A task is done once all its volunteers mark it done.",
+    },
 };
 
 /** The tasks behind a tile of the manager's dashboard. */
@@ -28,7 +35,7 @@ const TaskResultsScreen = ({ navigation, route }) => {
                 emptyState={
                     <EmptyState
                         icon="clipboard-check-outline"
-                        title={EMPTY_TITLES[statusFilter]}
+                        {...EMPTY_STATES[statusFilter]}
                         actionLabel="Go to tasks"
                         onPressAction={() =>
                             navigation.popTo("CampaignTabs", { screen: "TasksTab" })

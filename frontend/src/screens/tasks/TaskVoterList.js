@@ -17,7 +17,7 @@ import { useTaskVoters } from "./useTaskVoters";
 const COMPLETION_OPTIONS = [
     { value: undefined, label: "All" },
     { value: false, label: "To do" },
-    { value: true, label: "Recorded" },
+    { value: true, label: "Logged" },
 ];
 
 /** The scrolling body of the task detail: `children`, and then the result of each voter. */
@@ -57,7 +57,7 @@ const TaskVoterList = ({ task, onRefreshTask, children }) => {
         <QueryContent query={query} errorTitle="Couldn't load voters">
             {() => (
                 <SecondaryText>
-                    {isCompleted ? "No results recorded yet." : "No voters left to contact."}
+                    {isCompleted ? "No results logged yet." : "No voters left to contact."}
                 </SecondaryText>
             )}
         </QueryContent>

@@ -6,6 +6,7 @@ import { matchesStatusFilter } from "../../utils/tasks";
 import ClosedElectionNotice from "../elections/ClosedElectionNotice";
 import ElectionHeader from "../elections/ElectionHeader";
 import NoMatchingTasksState from "./NoMatchingTasksState";
+import OtherElectionTasksNotice from "./OtherElectionTasksNotice";
 import TaskCardList from "./TaskCardList";
 import TaskStatusChips from "./TaskStatusChips";
 import { useVolunteerTasks } from "./useVolunteerTasks";
@@ -36,6 +37,7 @@ const VolunteerTaskList = () => {
     return (
         <Screen isScrollable={false} header={<ElectionHeader title="My tasks" />}>
             <ClosedElectionNotice electionId={election.id} />
+            <OtherElectionTasksNotice />
             {hasNoTasks ? null : (
                 <TaskStatusChips statusFilter={statusFilter} onChange={setStatusFilter} />
             )}

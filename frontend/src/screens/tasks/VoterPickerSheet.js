@@ -13,7 +13,9 @@ import { usePagedQuery } from "../../hooks/usePagedQuery";
 import { isContactable } from "../../utils/contactRestrictions";
 import { toggleValue } from "../../utils/options";
 import { abbreviateName, formatQuantity, joinDetails } from "../../utils/text";
+import { isVoterFilterEmpty } from "../../utils/voterFilter";
 import { formatAddress, formatVoterName } from "../../utils/voters";
+import NoMatchingVotersState from "../voters/NoMatchingVotersState";
 import VoterFilterBar from "../voters/VoterFilterBar";
 
 const describeVoter = (voter) =>
@@ -65,11 +67,18 @@ const VoterPickerSheet = ({ voterIds, onChange, onDismiss }) => {
                 errorTitle="Couldn't load voters"
                 isEmpty={({ items }) => items.length === 0}
                 emptyState={
-                    <EmptyState
-                        icon="account-search-outline"
-                        title="No voters found"
-                        message="Change the search, or import voters from the Voters tab."
-                    />
+                    isVoterFilterEmpty(voterFilter) ? (
+                        <EmptyState
+                            icon="account-multiple-plus-outline"
+                            title="No voters yet"
+                            message="Import your voter list from the Voters tab, then add voters to this task."
+                        />
+                    ) : (
+                        <NoMatchingVotersState
+                            actionLabel="Show all voters"
+                            onPressAction={() => setVoterFilter({})}
+                        />
+                    )
                 }
             >
                 {({ items }) => (

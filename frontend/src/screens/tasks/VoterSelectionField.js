@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { useDispatch } from "react-redux";
 import { api } from "../../api";
-import { BottomSheet, FieldError, IconCircle, ListRow } from "../../components";
+import { BottomSheet, FieldError, IconCircle, ListRow, StatusBadge } from "../../components";
 import { isPhoneTaskType } from "../../utils/tasks";
-import { formatQuantity } from "../../utils/text";
+import { formatCount, formatQuantity } from "../../utils/text";
 import { showErrorToast } from "../../utils/toasts";
 import { describeVoterFilter } from "../../utils/voterFilter";
 import VoterFilterSheet from "./VoterFilterSheet";
@@ -31,6 +31,9 @@ const VoterSelectionField = ({ selection, task, taskType }) => {
     const dispatch = useDispatch();
     const [openSheetName, setOpenSheetName] = useState(null);
     const { voterFilter, voterIds, setVoters } = selection;
+    const excludedCount = selection.includesReservedVoters
+        ? 0
+        : selection.previewQuery.data?.reservedCount;
 
     const closeSheet = () => setOpenSheetName(null);
 
@@ -70,6 +73,12 @@ const VoterSelectionField = ({ selection, task, taskType }) => {
                 leading={<IconCircle icon="map-marker-outline" />}
                 onPress={() => setOpenSheetName("source")}
             >
+                {excludedCount > 0 ? (
+                    <StatusBadge
+                        tone="warning"
+                        label={`${formatCount(excludedCount)} left out: already taken`}
+                    />
+                ) : null}
                 <FieldError message={selection.errorMessage} />
             </ListRow>
             <BottomSheet

@@ -24,6 +24,7 @@ const MemberDirectory = ({ members, ...listProps }) => {
     const renderMember = (member) => (
         <ListRow
             title={member.displayName}
+            titleLineCount={2}
             titleAccessory={member.userId === user.id ? <SecondaryText>(you)</SecondaryText> : null}
             subtitle={describeMemberActivity(member, campaign.timeZone)}
             leading={<InitialsAvatar name={member.displayName} />}
@@ -53,8 +54,11 @@ const MemberDirectory = ({ members, ...listProps }) => {
                 emptyState={
                     <EmptyState
                         icon="account-search-outline"
-                        title="No members found"
+                        tone="neutral"
+                        title="No members match"
                         message="Check the spelling, or try part of the name."
+                        actionLabel="Show all members"
+                        onPressAction={() => setSearchText("")}
                     />
                 }
                 footer={

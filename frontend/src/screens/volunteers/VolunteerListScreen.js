@@ -4,20 +4,15 @@ import { useInviteControls } from "../../hooks/useInviteControls";
 import { useMembers } from "../../hooks/useMembers";
 import { usePullToRefresh } from "../../hooks/usePullToRefresh";
 import { formatMemberCount } from "../../utils/members";
-import ManagersOnlyScreen from "../campaigns/ManagersOnlyScreen";
 import MemberDirectory from "./MemberDirectory";
 
 /** The Volunteers tab, and with a back button the stack screen MemberList. */
 const VolunteerListScreen = ({ navigation, route }) => {
-    const { campaign, isManager } = useCampaign();
+    const { campaign } = useCampaign();
     const query = useMembers();
     const refreshProps = usePullToRefresh(query.refetch);
     const { regenerateCode, openJoining, closeJoining } = useInviteControls();
     const isTab = route.name === "VolunteersTab";
-
-    if (!isManager) {
-        return <ManagersOnlyScreen title="Volunteers" />;
-    }
 
     const menuItems = [
         { title: "Get a new invite code", icon: "autorenew", onPress: regenerateCode },

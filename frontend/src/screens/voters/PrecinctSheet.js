@@ -1,13 +1,7 @@
 import { useMemo } from "react";
 import { useSelector } from "react-redux";
 import { useListPrecinctsQuery } from "../../api";
-import {
-    BottomSheet,
-    OptionSheet,
-    QueryContent,
-    SecondaryText,
-    SkeletonList,
-} from "../../components";
+import { BottomSheet, OptionSheet, QueryContent, SkeletonList } from "../../components";
 import { useCampaign } from "../../hooks/useCampaign";
 import { selectIsOnline } from "../../store/device/slice";
 import { selectSavedVoters } from "../../store/workingSet/selectors";
@@ -18,7 +12,7 @@ const TITLE = "Precinct";
 const MAX_UNSEARCHABLE_OPTION_COUNT = 8;
 
 /** Chooses among the election's precincts, or offline among those of the saved voters. */
-const PrecinctSheet = ({ footer, onDismiss, ...selectionProps }) => {
+const PrecinctSheet = ({ onDismiss, ...selectionProps }) => {
     const { election } = useCampaign();
     const isOnline = useSelector(selectIsOnline);
     const savedVoters = useSelector((state) => selectSavedVoters(state, election.id));
@@ -45,21 +39,13 @@ const PrecinctSheet = ({ footer, onDismiss, ...selectionProps }) => {
         <OptionSheet
             isVisible
             isMultiple
-            title={TITLE}
+            title={
+                currentData?.isTruncated ? `First ${formatCount(options.length)} precincts` : TITLE
+            }
             options={options}
             isSearchable={options.length > MAX_UNSEARCHABLE_OPTION_COUNT}
             searchPlaceholder="Find a precinct"
             onDismiss={onDismiss}
-            footer={
-                <>
-                    {currentData?.isTruncated ? (
-                        <SecondaryText>
-                            Only the first {formatCount(options.length)} precincts are listed.
-                        </SecondaryText>
-                    ) : null}
-                    {footer}
-                </>
-            }
             {...selectionProps}
         />
     );

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { EmptyState, QueryContent, Screen, SecondaryText, VirtualList } from "../../components";
 import { useCampaign } from "../../hooks/useCampaign";
 import ClosedElectionNotice from "../elections/ClosedElectionNotice";
@@ -5,6 +6,7 @@ import VoterCountHeader from "./VoterCountHeader";
 
 /** The screen frame of a manager's review list over a paged `query`. Other props go to VirtualList. */
 const ReviewList = ({ title, explanation, query, footer, ...listProps }) => {
+    const navigation = useNavigation();
     const { election } = useCampaign();
     const subject = title.toLowerCase();
 
@@ -25,6 +27,10 @@ const ReviewList = ({ title, explanation, query, footer, ...listProps }) => {
                         tone="success"
                         title={`No ${subject} to review`}
                         message={explanation}
+                        actionLabel="Browse voters"
+                        onPressAction={() =>
+                            navigation.popTo("CampaignTabs", { screen: "VotersTab" })
+                        }
                     />
                 }
             >

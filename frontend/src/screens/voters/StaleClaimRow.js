@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 import { ActionButton, StatusBadge } from "../../components";
 import { useClaimRelease } from "../../hooks/useClaimRelease";
 import { spacing } from "../../theme";
+import { abbreviateName } from "../../utils/text";
 import { countIdleClaimDays, formatVoterName } from "../../utils/voters";
 import VoterRow from "./VoterRow";
 
@@ -13,7 +14,7 @@ const StaleClaimRow = ({ voter, isReadOnly }) => {
     return (
         <VoterRow
             voter={voter}
-            subtitle={`Held by ${voter.claimedByName}`}
+            subtitle={`Claimed by ${abbreviateName(voter.claimedByName)}`}
             trailing={null}
             trailingAction={
                 isReadOnly ? null : (

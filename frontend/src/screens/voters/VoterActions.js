@@ -2,41 +2,11 @@ import { ActionButton, ButtonRow, NoticeBanner } from "../../components";
 import { useCampaign } from "../../hooks/useCampaign";
 import { useClaim } from "../../hooks/useClaim";
 import { useClaimRelease } from "../../hooks/useClaimRelease";
-import { useConfirmation } from "../../hooks/useConfirmation";
 import { useVoterContact } from "../../hooks/useVoterContact";
-import { canLogOutreach, formatVoterName } from "../../utils/voters";
+import { canLogOutreach } from "../../utils/voters";
+import ContactButton from "./ContactButton";
 
 const MIN_BUTTON_WIDTH = 88;
-
-/** Runs `onPress`. If `requiresClaim`, it asks and claims the voter first. */
-const ContactButton = ({ voter, label, requiresClaim, onPress, ...buttonProps }) => {
-    const requestConfirmation = useConfirmation();
-    const [claimVoter, isClaiming] = useClaim(voter, { onSuccess: onPress });
-
-    const confirmClaim = async () => {
-        const isConfirmed = await requestConfirmation({
-            title: `Claim ${formatVoterName(voter)} first?`,
-            message:
-                "A claim tells your team that you're reaching out, and lets you log the result.",
-            confirmLabel: `Claim and ${label.toLowerCase()}`,
-        });
-        if (isConfirmed) {
-            await claimVoter();
-        }
-    };
-
-    return (
-        <ActionButton
-            variant="tonal"
-            isCompact
-            isLoading={isClaiming}
-            onPress={requiresClaim ? confirmClaim : onPress}
-            {...buttonProps}
-        >
-            {label}
-        </ActionButton>
-    );
-};
 
 /** Call, Text, and Release or Claim, under any reason why the voter must not be contacted. */
 const VoterActions = ({ voter, taskId }) => {

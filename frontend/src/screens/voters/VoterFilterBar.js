@@ -31,11 +31,11 @@ const VoterFilterBar = ({ voterFilter, onChange }) => {
         onDismiss: closeSheet,
         footer: (
             <ActionButton
-                variant="text"
+                variant="outlined"
                 disabled={!labels[name]}
                 onPress={() => setField(name, null)}
             >
-                Clear selection
+                Clear
             </ActionButton>
         ),
     });

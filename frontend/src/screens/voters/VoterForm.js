@@ -4,7 +4,7 @@ import { useRequestForm } from "../../hooks/useRequestForm";
 
 const FIELDS = [
     { name: "firstName", label: "First name" },
-    { name: "lastName", label: "Last name", helperText: "The only field that is required." },
+    { name: "lastName", label: "Last name", helperText: "The only required field." },
     { name: "phone", label: "Phone", inputMode: "tel" },
     { name: "addressLine", label: "Street address" },
     { name: "city", label: "City" },

@@ -34,7 +34,7 @@ const VoterCreationForm = ({ navigation }) => {
 
     return (
         <VoterForm
-            title="Add a voter"
+            title="New voter"
             subtitle={election.name}
             defaultValues={{ ...getFormValues({}), externalId: "" }}
             onSubmit={submitVoter}

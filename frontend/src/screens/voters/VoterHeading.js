@@ -7,6 +7,8 @@ import { abbreviateName } from "../../utils/text";
 import { formatVoterName } from "../../utils/voters";
 import SupportBadge from "./SupportBadge";
 
+const MAX_HEADLINE_NAME_LENGTH = 30;
+
 const getClaimBadgeProps = ({ claimedBy, claimedByName }, userId) => {
     if (claimedBy === userId) {
         return { label: "Claimed by you", tone: "primary" };
@@ -23,7 +25,12 @@ const VoterHeading = ({ voter }) => {
         <View style={styles.heading}>
             <InitialsAvatar name={name} size={64} tone="primary" />
             <View style={styles.lines}>
-                <Text role="heading" variant="headlineSmall">
+                <Text
+                    role="heading"
+                    variant={
+                        name.length > MAX_HEADLINE_NAME_LENGTH ? "titleLarge" : "headlineSmall"
+                    }
+                >
                     {name}
                 </Text>
                 <View style={styles.badges}>

@@ -18,7 +18,7 @@ const MANAGER_LINKS = [
     { title: "Import voters", icon: "file-upload-outline", screenName: "Import" },
     { title: "Import who has voted", icon: "vote-outline", screenName: "VotedImport" },
     { title: "Review stale claims", icon: "clock-alert-outline", screenName: "StaleClaims" },
-    { title: "Review wrong numbers", icon: "phone-alert-outline", screenName: "WrongNumbers" },
+    { title: "Review wrong numbers", icon: "phone-remove-outline", screenName: "WrongNumbers" },
 ];
 
 const ElectionVoters = () => {

@@ -32,7 +32,7 @@ const VoterResultsScreen = ({ navigation, route }) => {
             icon="account-multiple-outline"
             title="No voters here yet"
             message="Voters appear in this list as they are claimed and contacted."
-            actionLabel="Browse all voters"
+            actionLabel="Browse voters"
             onPressAction={() => navigation.popTo("CampaignTabs", { screen: "VotersTab" })}
         />
     );

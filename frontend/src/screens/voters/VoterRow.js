@@ -23,6 +23,7 @@ const VoterRow = ({ voter, trailing = <VoterRowStatus voter={voter} />, ...rowPr
     return (
         <ListRow
             title={name}
+            titleLineCount={2}
             titleAccessory={
                 <>
                     {voter.isPriority ? renderMarker("Priority", "star", "secondary") : null}

@@ -7,13 +7,13 @@ export const SEARCH_DEBOUNCE_MS = 250;
 
 /** Reports the text when typing pauses, and at once when it is cleared or submitted. */
 const VoterSearchField = ({ search, onChange }) => {
-    // The text that `onChange` has not received yet.
+    // The text until it comes back as `search`, which takes an extra commit inside a sheet.
     const [draft, setDraft] = useState(null);
-
-    const reportText = useDebouncedCallback((text) => {
+    if (draft === search) {
         setDraft(null);
-        onChange(text);
-    }, SEARCH_DEBOUNCE_MS);
+    }
+
+    const reportText = useDebouncedCallback(onChange, SEARCH_DEBOUNCE_MS);
 
     const changeText = (text) => {
         setDraft(text);

@@ -51,7 +51,7 @@ const WrongNumberCard = ({ report }) => {
             <ListRow
                 title={name}
                 subtitle={phone}
-                leading={<IconCircle icon="phone-alert-outline" tone="warning" />}
+                leading={<IconCircle icon="phone-remove-outline" tone="warning" />}
                 isPadded={false}
                 onPress={() => navigation.navigate("VoterDetail", { voterId: voter.id })}
             />

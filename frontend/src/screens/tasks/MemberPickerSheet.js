@@ -7,7 +7,7 @@ import { formatQuantity, joinDetails } from "../../utils/text";
 const MAX_OPTIONS_WITHOUT_SEARCH = 8;
 
 /** An OptionSheet of the active members, each with their workload. The values are user IDs. */
-const MemberSheet = ({ title, excludedUserId, onDismiss, ...sheetProps }) => {
+const MemberPickerSheet = ({ title, excludedUserId, onDismiss, ...sheetProps }) => {
     const { user } = useCampaign();
     const query = useMembers();
 
@@ -44,4 +44,4 @@ const MemberSheet = ({ title, excludedUserId, onDismiss, ...sheetProps }) => {
     );
 };
 
-export default MemberSheet;
+export default MemberPickerSheet;
