@@ -6,7 +6,7 @@ from collections.abc import Iterator
 from kinvass.imports.issues import IssueLog
 from kinvass.imports.schemas import IssueReason
 from kinvass.imports.stored_voters import StoredVoter
-from kinvass.imports.voter_rows import VoterFields, VoterRow
+from kinvass.imports.voter_rows import VoterFields, VoterRow, skip_duplicate_row
 from kinvass.voters.identity import normalize_text
 
 RowMatch = tuple[VoterRow, StoredVoter | None]
@@ -23,7 +23,7 @@ def match_rows(
         person_key = voter.person_key if voter else row.person_key
         if person_key in matches:
             duplicate, row = sorted([matches[person_key][0], row], key=lambda item: item.number)
-            issue_log.add_issue(IssueReason.DUPLICATE, duplicate.number, duplicate.fields.full_name)
+            skip_duplicate_row(duplicate, kept_row=row, issue_log=issue_log)
         matches[person_key] = (row, voter)
     return matches
 

@@ -76,10 +76,19 @@ def parse_voter_rows(
             issue_log.add_issue(IssueReason.MISSING_NAME, row_number, fields.first_name)
             continue
         person_key = fields.build_key(external_id=fields.external_id)
+        row = VoterRow(row_number, person_key, fields, reason)
         if duplicate := rows_by_key.get(person_key):
-            issue_log.add_issue(IssueReason.DUPLICATE, duplicate.number, duplicate.fields.full_name)
-        rows_by_key[person_key] = VoterRow(row_number, person_key, fields, reason)
+            skip_duplicate_row(duplicate, kept_row=row, issue_log=issue_log)
+        rows_by_key[person_key] = row
     return list(rows_by_key.values())
+
+
+def skip_duplicate_row(duplicate: VoterRow, *, kept_row: VoterRow, issue_log: IssueLog) -> None:
+    """Report `duplicate`, and move its restriction to `kept_row` unless that would weaken it."""
+    issue_log.add_issue(IssueReason.DUPLICATE, duplicate.number, duplicate.fields.full_name)
+    reason = duplicate.do_not_contact_reason
+    if reason == DoNotContactReason.ASKED or kept_row.do_not_contact_reason is None:
+        kept_row.do_not_contact_reason = reason
 
 
 def _read_fields(
