@@ -4,7 +4,6 @@ from typing import Any, BinaryIO
 from uuid import UUID
 
 from sqlalchemy import select
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from kinvass.access import (
@@ -26,7 +25,8 @@ from kinvass.imports.schemas import ImportOptions, ImportResponse
 from kinvass.imports.statistics import LARGE_IMPORT_ROW_COUNT, analyze_election_sizes
 from kinvass.imports.stored_voters import StoredVoter, load_stored_voters
 from kinvass.imports.voter_rows import VoterFields, parse_voter_rows
-from kinvass.restrictions.models import DoNotContact, WrongNumber
+from kinvass.restrictions.models import WrongNumber
+from kinvass.restrictions.writes import backfill_restricted_phones, upsert_do_not_contact
 
 
 def get_import_access(session: Session, *, user_id: UUID, election_id: UUID) -> ElectionAccess:
@@ -132,4 +132,7 @@ def _write_do_not_contact(
         if row.do_not_contact_reason
     ]
     if restrictions:
-        session.connection().execute(insert(DoNotContact).on_conflict_do_nothing(), restrictions)
+        upsert_do_not_contact(session, restrictions)
+
+    phones_by_key = {person_key: row.fields.phone_e164 for person_key, (row, _) in matches.items()}
+    backfill_restricted_phones(session, campaign_id=campaign_id, phones_by_key=phones_by_key)

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, select, union, update
+from sqlalchemy import ColumnElement, delete, select, union
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -10,6 +10,7 @@ from kinvass.access import require_manager
 from kinvass.outreach.models import Outreach
 from kinvass.restrictions.models import DoNotContact, DoNotContactReason, WrongNumber
 from kinvass.restrictions.queries import build_person_condition
+from kinvass.restrictions.writes import upsert_do_not_contact
 from kinvass.voters.access import lock_voter_access
 from kinvass.voters.events import publish_voter_events
 from kinvass.voters.models import OutreachResult, Voter
@@ -33,25 +34,8 @@ def remove_do_not_contact(session: Session, *, user_id: UUID, voter_id: UUID) ->
 def set_do_not_contact(
     session: Session, *, voter: Voter, reason: DoNotContactReason, outreach_id: UUID | None = None
 ) -> None:
-    """Restrict the person. An existing restriction is never weakened."""
-    person_columns = _get_person_columns(voter)
-    session.execute(
-        insert(DoNotContact)
-        .values(
-            **person_columns, reason=reason, phone_e164=voter.phone_e164, outreach_id=outreach_id
-        )
-        .on_conflict_do_nothing()
-    )
-    restriction_update = update(DoNotContact).filter_by(**person_columns)
-    if reason == DoNotContactReason.ASKED:
-        session.execute(
-            restriction_update.where(DoNotContact.reason != reason).values(
-                reason=reason, phone_e164=voter.phone_e164
-            )
-        )
-    if outreach_id is None:
-        # The restriction no longer depends on an entry, so voiding that entry must not remove it.
-        session.execute(restriction_update.values(outreach_id=None))
+    values = {"reason": reason, "phone_e164": voter.phone_e164, "outreach_id": outreach_id}
+    upsert_do_not_contact(session, [_get_person_columns(voter) | values])
     _publish_restriction_events(session, voter)
 
 

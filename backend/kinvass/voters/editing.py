@@ -12,6 +12,7 @@ from kinvass.clock import get_now
 from kinvass.elections.models import Election
 from kinvass.errors import ConflictError, InvalidInputError
 from kinvass.restrictions.service import clear_wrong_number
+from kinvass.restrictions.writes import backfill_restricted_phones
 from kinvass.voters.access import get_voter_election_id, load_voter, lock_voter, lock_voter_access
 from kinvass.voters.bulk import IS_DELETABLE
 from kinvass.voters.events import publish_voter_event
@@ -144,8 +145,11 @@ def _require_no_namesake_at_address(
 def _register_new_phone(
     session: Session, election: Election, *, voter: Voter, phone_e164: str
 ) -> None:
-    """Make opted-in phones sync their contacts again, and override a wrong number report."""
+    """Make opted-in phones sync their contacts again, and update the person's restrictions."""
     election.voters_added_at = get_now()
     # The lock order requires the election row before the voter row.
     session.flush()
     clear_wrong_number(session, voter=voter, phone_e164=phone_e164)
+    backfill_restricted_phones(
+        session, campaign_id=voter.campaign_id, phones_by_key={voter.person_key: phone_e164}
+    )
