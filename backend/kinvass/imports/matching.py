@@ -47,27 +47,46 @@ def _generate_matches(
             issue_log.add_issue(IssueReason.ID_CONFLICT, row.number, external_id)
         else:
             yield row, voter
-    if not unmatched_rows:
-        return
+    if unmatched_rows:
+        voters_by_alias = _index_by_alias(stored_voters, voters_by_key)
+        yield from _generate_alias_matches(unmatched_rows, voters_by_alias, issue_log)
 
-    voters_by_name_key = defaultdict(set)
+
+def _list_aliases(fields: VoterFields) -> list[str]:
+    """Return the keys, other than the exact ID, that identify a person. The strongest is first."""
+    name_key = fields.build_key(external_id=None)
+    if not fields.external_id:
+        return [name_key]
+    unpadded_id = fields.external_id.lstrip("0")
+    return [f"unpadded:{unpadded_id}|{normalize_text(fields.full_name)}", name_key]
+
+
+def _index_by_alias(
+    stored_voters: list[StoredVoter], voters_by_key: dict[str, StoredVoter]
+) -> dict[str, set[StoredVoter]]:
+    voters_by_alias = defaultdict(set)
     for voter in stored_voters:
-        name_key = voter.fields.build_key(external_id=None)
-        voters_by_name_key[name_key].add(voters_by_key[voter.person_key])
-    yield from _generate_name_matches(unmatched_rows, voters_by_name_key, issue_log)
+        for alias in _list_aliases(voter.fields):
+            voters_by_alias[alias].add(voters_by_key[voter.person_key])
+    # The person key of a voter who was imported without an ID has the values before any edit.
+    for person_key, voter in voters_by_key.items():
+        voters_by_alias.setdefault(person_key, {voter})
+    return voters_by_alias
 
 
-def _generate_name_matches(
-    rows: list[VoterRow], voters_by_name_key: dict[str, set[StoredVoter]], issue_log: IssueLog
+def _generate_alias_matches(
+    rows: list[VoterRow], voters_by_alias: dict[str, set[StoredVoter]], issue_log: IssueLog
 ) -> Iterator[RowMatch]:
+    identified_voters: set[StoredVoter] = set()
     for row in rows:
-        same_name_voters = voters_by_name_key.get(row.fields.build_key(external_id=None), set())
-        candidates = [voter for voter in same_name_voters if _has_compatible_id(row, voter)]
+        voter_sets = (voters_by_alias.get(alias) for alias in _list_aliases(row.fields))
+        voters = next(filter(None, voter_sets), set()) - identified_voters
+        candidates = [voter for voter in voters if _has_compatible_id(row, voter)]
         candidates = [voter for voter in candidates if voter.is_in_election] or candidates
         if len(candidates) == 1:
             if row.fields.external_id:
                 # The voter gains this ID, so a relative with the same name is another person.
-                same_name_voters.remove(candidates[0])
+                identified_voters.add(candidates[0])
             yield row, candidates[0]
         elif candidates and candidates[0].is_in_election and not row.fields.external_id:
             issue_log.add_issue(IssueReason.AMBIGUOUS_MATCH, row.number, row.fields.full_name)

@@ -40,6 +40,12 @@ def match_any_text(
     return column.in_(select(func.unnest(func.string_to_array("\n".join(texts), "\n")))).is_(True)
 
 
+def match_unpadded_ids(external_ids: Iterable[str]) -> ColumnElement[bool]:
+    """Match the voters who have one of `external_ids`, ignoring leading zeros."""
+    unpadded_ids = [external_id.lstrip("0") for external_id in external_ids]
+    return match_any_text(func.ltrim(Voter.external_id, "0"), unpadded_ids)
+
+
 def load_stored_voters(
     session: Session, *, election: Election, rows: list[VoterRow]
 ) -> list[StoredVoter]:
@@ -74,9 +80,10 @@ def lock_stored_voters(
 
 def _build_candidate_condition(rows: list[VoterRow]) -> ColumnElement[bool]:
     name_keys = [row.fields.build_key(external_id=None) for row in rows]
+    external_ids = filter(None, [row.fields.external_id for row in rows])
     return or_(
-        match_any_text(Voter.person_key, [row.person_key for row in rows]),
-        match_any_text(Voter.external_id, filter(None, [row.fields.external_id for row in rows])),
+        match_any_text(Voter.person_key, {*name_keys, *(row.person_key for row in rows)}),
+        match_unpadded_ids(external_ids),
         match_any_text(NAME_KEY, name_keys),
     )
 

@@ -14,7 +14,7 @@ from kinvass.imports.csv_table import read_table
 from kinvass.imports.issues import IssueLog
 from kinvass.imports.schemas import IssueReason, VotedImportOptions, VotedImportResponse
 from kinvass.imports.service import get_import_access
-from kinvass.imports.stored_voters import match_any_text
+from kinvass.imports.stored_voters import match_any_text, match_unpadded_ids
 from kinvass.imports.values import read_external_ids
 from kinvass.voters.models import Voter
 
@@ -56,10 +56,8 @@ def _match_external_ids(
     session: Session, election_id: UUID, ids_by_row_number: dict[int, str], issue_log: IssueLog
 ) -> set[str]:
     """Return the stored IDs that the rows name, even if a spreadsheet dropped leading zeros."""
-    unpadded_id = func.ltrim(Voter.external_id, "0")
-    listed_ids = [external_id.lstrip("0") for external_id in ids_by_row_number.values()]
     statement = select(Voter.external_id).where(
-        Voter.election_id == election_id, match_any_text(unpadded_id, listed_ids)
+        Voter.election_id == election_id, match_unpadded_ids(ids_by_row_number.values())
     )
     stored_ids_by_unpadded_id = defaultdict(list)
     for stored_id in filter(None, session.scalars(statement)):
