@@ -101,13 +101,17 @@ def _has_compatible_id(row: VoterRow, voter: StoredVoter) -> bool:
 
 
 def _is_other_person(fields: VoterFields, stored_fields: VoterFields) -> bool:
-    if fields.address_line == stored_fields.address_line:
+    if fields.full_name == stored_fields.full_name:
         return False
+
     address = normalize_text(fields.address_line or "")
     stored_address = normalize_text(stored_fields.address_line or "")
     name_words = set(normalize_text(fields.full_name).split())
     stored_name_words = set(normalize_text(stored_fields.full_name).split())
     if address and stored_address:
         return address != stored_address and name_words != stored_name_words
-    # With an address on one side only, just a completely different name shows another person.
+    if not address and not stored_address and not (fields.first_name and stored_fields.first_name):
+        # A last name can change, and nothing else is known.
+        return False
+    # Without two addresses to compare, only a completely different name shows another person.
     return name_words.isdisjoint(stored_name_words)
