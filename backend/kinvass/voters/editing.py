@@ -3,52 +3,45 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import delete, insert, select, update
 from sqlalchemy.orm import Session
 
 from kinvass.access import lock_bulk_access, require_manager, require_unclosed_election
 from kinvass.clock import get_now
 from kinvass.elections.models import Election
 from kinvass.errors import ConflictError, InvalidInputError
+from kinvass.imports.issues import IssueLog
+from kinvass.imports.matching import match_rows
+from kinvass.imports.stored_voters import load_stored_voters
+from kinvass.imports.voter_rows import VoterFields, VoterRow
 from kinvass.restrictions.service import clear_wrong_number
 from kinvass.restrictions.writes import backfill_restricted_phones
 from kinvass.voters.access import get_voter_election_id, load_voter, lock_voter, lock_voter_access
 from kinvass.voters.bulk import IS_DELETABLE
 from kinvass.voters.events import publish_voter_event
-from kinvass.voters.identity import build_person_key, derive_columns, normalize_text
+from kinvass.voters.identity import derive_columns
 from kinvass.voters.models import Voter
 from kinvass.voters.phones import normalize_phone
 from kinvass.voters.schemas import VoterCreationRequest, VoterFlagsRequest, VoterUpdateRequest
 
-IDENTITY_COLUMN_NAMES = ("first_name", "last_name", "address_line", "phone_e164")
 # Transliteration lengthens text, and a B-tree entry holds about 2,700 bytes.
 MAX_SEARCH_TEXT_LENGTH = 2000
-DUPLICATE_MESSAGE = "This voter is already on the list."
 
 
 def create_voter(session: Session, *, user_id: UUID, body: VoterCreationRequest) -> Voter:
     access = lock_bulk_access(session, user_id=user_id, election_id=body.election_id)
     columns = _build_columns(body, access.campaign.region_code)
-    _require_no_namesake_at_address(session, body=body, sort_name=columns["sort_name"])
-
-    external_id = body.external_id or None
-    identity = {name: columns[name] for name in IDENTITY_COLUMN_NAMES}
-    voter_id = session.scalar(
+    columns["external_id"] = " ".join(body.external_id.split()) or None
+    voter_id = session.scalars(
         insert(Voter)
         .values(
             campaign_id=access.campaign.id,
             election_id=body.election_id,
-            external_id=external_id,
-            person_key=build_person_key(external_id=external_id, **identity),
+            person_key=_resolve_person_key(session, access.election, columns),
             **columns,
         )
-        .on_conflict_do_nothing()
         .returning(Voter.id)
-    )
-    if voter_id is None:
-        field_name = "externalId" if external_id else "lastName"
-        raise ConflictError(DUPLICATE_MESSAGE, error_code="duplicate_voter", field_name=field_name)
+    ).one()
 
     voter = load_voter(session, voter_id=voter_id)
     if voter.phone_e164:
@@ -124,22 +117,23 @@ def _build_columns(body: VoterUpdateRequest, region_code: str) -> dict[str, Any]
     }
 
 
-def _require_no_namesake_at_address(
-    session: Session, *, body: VoterCreationRequest, sort_name: str
-) -> None:
-    """Two voters with one name and address are different people only if both have an ID."""
-    if not body.address_line:
-        return
-    addresses = select(Voter.address_line).where(
-        Voter.election_id == body.election_id, Voter.sort_name == sort_name
+def _resolve_person_key(session: Session, election: Election, columns: dict[str, Any]) -> str:
+    """Identify the person as an import does. Raise ConflictError if `election` has them."""
+    fields = VoterFields._make(columns.get(name) for name in VoterFields._fields)
+    person_key = fields.build_key(external_id=fields.external_id)
+    rows = [VoterRow(number=1, person_key=person_key, fields=fields, do_not_contact_reason=None)]
+    stored_voters = load_stored_voters(session, election=election, rows=rows)
+    matches = match_rows(rows, stored_voters, IssueLog())
+    for matched_key, (_, voter) in matches.items():
+        if voter is None or not voter.is_in_election:
+            return matched_key
+
+    is_id_conflict = fields.external_id and not matches
+    raise ConflictError(
+        "Another voter has this ID." if is_id_conflict else "This voter is already on the list.",
+        error_code="duplicate_voter",
+        field_name="externalId" if fields.external_id else "lastName",
     )
-    if body.external_id:
-        addresses = addresses.where(Voter.external_id.is_(None))
-    stored_addresses = {
-        normalize_text(address) for address in session.scalars(addresses) if address
-    }
-    if normalize_text(body.address_line) in stored_addresses:
-        raise ConflictError(DUPLICATE_MESSAGE, error_code="duplicate_voter", field_name="lastName")
 
 
 def _register_new_phone(

@@ -65,7 +65,7 @@ def test_same_name_and_address_is_duplicate(team, first_id, second_id):
     assert response.json()["errorCode"] == "duplicate_voter"
 
 
-def test_namesakes_with_different_ids_can_share_an_address(team):
+def test_voters_with_different_ids_can_share_a_name_and_address(team):
     create_voter(team, externalId="A1")
 
     assert create_voter(team, externalId="A2").status_code == 201
