@@ -62,8 +62,9 @@ class WrongNumber(Base):
     campaign_id: Mapped[UUID] = mapped_column(ForeignKey(Campaign.id, ondelete="CASCADE"))
     person_key: Mapped[str] = mapped_column(Text(collation="C"))
     phone_e164: Mapped[str]
-    outreach_id: Mapped[UUID] = mapped_column(
-        ForeignKey("outreach.id", ondelete="CASCADE"), index=True
+    # Null for a confirmed report whose voided entry was deleted with its voter.
+    outreach_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("outreach.id", ondelete="SET NULL"), index=True
     )
     is_confirmed: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[CreationTime]

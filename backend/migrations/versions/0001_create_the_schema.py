@@ -577,7 +577,7 @@ def upgrade() -> None:
         sa.Column("campaign_id", sa.Uuid(), nullable=False),
         sa.Column("person_key", sa.Text(collation="C"), nullable=False),
         sa.Column("phone_e164", sa.Text(), nullable=False),
-        sa.Column("outreach_id", sa.Uuid(), nullable=False),
+        sa.Column("outreach_id", sa.Uuid(), nullable=True),
         sa.Column("is_confirmed", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
@@ -590,7 +590,7 @@ def upgrade() -> None:
             ["outreach_id"],
             ["outreach.id"],
             name=op.f("fk_wrong_numbers_outreach_id"),
-            ondelete="CASCADE",
+            ondelete="SET NULL",
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_wrong_numbers")),
         sa.UniqueConstraint(
