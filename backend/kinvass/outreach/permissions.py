@@ -2,22 +2,19 @@
 
 from datetime import datetime, timedelta
 
-from sqlalchemy import DateTime, bindparam, case, func, select
+from sqlalchemy import DateTime, bindparam, func, select
 from sqlalchemy.orm import Session
 
 from kinvass.access import ElectionAccess, require_unclosed_election
 from kinvass.errors import ForbiddenError
 from kinvass.outreach.models import EndedPermission
-from kinvass.tasks.models import Task, TaskAssignment, TaskVoter
-from kinvass.tasks.queries import IS_ASSIGNMENT_UNFINISHED, select_assigned_voters
+from kinvass.tasks.models import TaskAssignment, TaskVoter
+from kinvass.tasks.queries import build_assignment_end, select_assigned_voters
 from kinvass.voters.models import Voter
 
 GRACE_PERIOD = timedelta(days=14)
 
-ASSIGNMENT_END = case(
-    (IS_ASSIGNMENT_UNFINISHED, bindparam("now", type_=DateTime(timezone=True))),
-    else_=func.least(Task.cancelled_at, TaskAssignment.completed_at),
-)
+ASSIGNMENT_END = build_assignment_end(bindparam("now", type_=DateTime(timezone=True)))
 SELECT_LAST_ASSIGNMENT_END = (
     select_assigned_voters()
     .with_only_columns(func.max(ASSIGNMENT_END))

@@ -26,6 +26,8 @@ from kinvass.voters.access import load_voter, lock_voter
 from kinvass.voters.events import publish_voter_event
 from kinvass.voters.models import OutreachResult, Voter
 
+MAX_REQUEST_LATENCY = timedelta(seconds=30)
+
 SELECT_ENTRY = select(Outreach).filter_by(
     user_id=bindparam("user_id"), client_id=bindparam("client_id")
 )
@@ -56,8 +58,9 @@ def create_outreach(session: Session, *, user_id: UUID, body: OutreachRequest) -
         return stored_entry
 
     occurred_at = _correct_occurred_at(body, now)
+    earliest_occurred_at = occurred_at - _estimate_latency(body, now)
     require_outreach_permission(
-        session, access=access, voter=voter, occurred_at=occurred_at, now=now
+        session, access=access, voter=voter, occurred_at=earliest_occurred_at, now=now
     )
     if body.task_id:
         _require_election_task(session, task_id=body.task_id, election_id=voter.election_id)
@@ -104,6 +107,12 @@ def _correct_occurred_at(body: OutreachRequest, now: datetime) -> datetime:
         return now
     entry_age = (body.sent_at or now) - body.occurred_at
     return now - max(entry_age, timedelta(0))
+
+
+def _estimate_latency(body: OutreachRequest, now: datetime) -> timedelta:
+    """Return the part of the clock correction that can be network latency instead of skew."""
+    delay = now - (body.sent_at or now)
+    return delay if timedelta(0) <= delay <= MAX_REQUEST_LATENCY else timedelta(0)
 
 
 def _require_election_task(session: Session, *, task_id: UUID, election_id: UUID) -> None:

@@ -1,8 +1,9 @@
 """Task statements that other domains build on."""
 
+from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, or_, select
+from sqlalchemy import ColumnElement, Select, and_, func, or_, select
 
 from kinvass.clock import get_today
 from kinvass.tasks.models import (
@@ -19,6 +20,11 @@ IS_ASSIGNMENT_UNFINISHED = and_(IS_TASK_UNFINISHED, TaskAssignment.status != Ass
 
 def build_overdue_condition(time_zone: str) -> ColumnElement[bool]:
     return and_(IS_TASK_UNFINISHED, Task.due_date < get_today(time_zone))
+
+
+def build_assignment_end(now: datetime | ColumnElement[datetime]) -> ColumnElement[datetime]:
+    """Return when the assignment was completed or cancelled, or `now` if it is unfinished."""
+    return func.least(Task.cancelled_at, TaskAssignment.completed_at, now)
 
 
 def select_assigned_voters() -> Select[UUID, UUID]:

@@ -6,12 +6,13 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, delete, func, insert, select, true, update
 from sqlalchemy.orm import Session
 
+from kinvass.clock import get_now
 from kinvass.outreach.ended_permissions import record_ended_permissions
 from kinvass.tasks.addresses import parse_address
 from kinvass.tasks.doors import Door, group_into_doors, split_doors
 from kinvass.tasks.models import AssignmentStatus, Task, TaskAssignment, TaskVoter
 from kinvass.tasks.progress import IS_VOTER_COMPLETED
-from kinvass.tasks.queries import select_assigned_voters
+from kinvass.tasks.queries import build_assignment_end, select_assigned_voters
 from kinvass.voters.models import Voter
 
 
@@ -19,7 +20,9 @@ def end_list_permissions(session: Session, *, task: Task, user_ids: Collection[U
     """Call this before voters leave the lists of `user_ids`, so that queued entries stay valid."""
     record_ended_permissions(
         session,
-        select_assigned_voters().where(Task.id == task.id, TaskAssignment.user_id.in_(user_ids)),
+        select_assigned_voters()
+        .add_columns(build_assignment_end(get_now()))
+        .where(Task.id == task.id, TaskAssignment.user_id.in_(user_ids)),
     )
 
 

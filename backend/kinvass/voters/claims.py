@@ -113,7 +113,7 @@ def _clear_claims(session: Session, condition: ColumnElement[bool]) -> dict[UUID
     for row in rows:
         voter_ids_by_holder[row.claimed_by].append(row.id)
 
-    record_ended_permissions(session, claims.where(is_locked))
+    record_ended_permissions(session, claims.add_columns(literal(get_now())).where(is_locked))
     session.execute(
         update(Voter)
         .where(is_locked)
