@@ -7,6 +7,7 @@ from sqlalchemy.orm import Session
 
 from kinvass.access import ElectionAccess, get_election_access, require_manager
 from kinvass.errors import InvalidInputError, NotFoundError
+from kinvass.outreach.models import Outreach
 from kinvass.pagination import count_rows
 from kinvass.tasks.access import get_visible_task, require_active_members
 from kinvass.tasks.models import Task, TaskVoter
@@ -39,18 +40,19 @@ def preview_task_voters(
     _require_voters_in_election(session, access, body)
 
     is_reserved = _build_reserved_condition(access, body, body.task_id)
-    match_count, contactable_count, reserved_count = session.execute(
+    is_listed = _build_listed_condition(body.task_id)
+    match_count, listed_count, reserved_count = session.execute(
         select(
             func.count(),
-            func.count().filter(IS_CONTACTABLE),
-            func.count().filter(is_reserved, IS_CONTACTABLE),
+            func.count().filter(is_listed),
+            func.count().filter(is_reserved, is_listed),
         ).where(_build_match_condition(access, body))
     ).one()
     excluded_count = 0 if body.includes_reserved_voters else reserved_count
     return TaskVoterPreviewResponse(
-        voter_count=contactable_count - excluded_count,
+        voter_count=listed_count - excluded_count,
         reserved_count=reserved_count,
-        uncontactable_count=match_count - contactable_count,
+        uncontactable_count=match_count - listed_count,
         max_voter_count=MAX_TASK_VOTERS,
     )
 
@@ -59,7 +61,9 @@ def resolve_voter_ids(
     session: Session, *, access: ElectionAccess, selection: TaskVoterSelection, task_id: UUID
 ) -> set[UUID]:
     _require_voters_in_election(session, access, selection)
-    statement = select(Voter.id).where(_build_match_condition(access, selection), IS_CONTACTABLE)
+    statement = select(Voter.id).where(
+        _build_match_condition(access, selection), _build_listed_condition(task_id)
+    )
     if not selection.includes_reserved_voters:
         statement = statement.where(~_build_reserved_condition(access, selection, task_id))
     voter_ids = set(session.scalars(statement.limit(MAX_TASK_VOTERS + 1)))
@@ -95,6 +99,14 @@ def _build_match_condition(
     if selection.voter_filter is not None:
         return build_voter_condition(access, selection.voter_filter)
     return and_(Voter.election_id == access.election.id, Voter.id.in_(selection.voter_ids or []))
+
+
+def _build_listed_condition(task_id: UUID | None) -> ColumnElement[bool]:
+    """A voter who was completed in the task stays in it, contactable or not."""
+    if task_id is None:
+        return IS_CONTACTABLE
+    completed_ids = select(Outreach.voter_id).filter_by(task_id=task_id, voided_at=None)
+    return or_(IS_CONTACTABLE, Voter.id.in_(completed_ids))
 
 
 def _build_reserved_condition(
