@@ -41,7 +41,9 @@ def list_notifications(session: Session, *, user_id: UUID, query: PageQuery) -> 
 
 def mark_notification_read(session: Session, *, user_id: UUID, notification_id: UUID) -> None:
     notification = session.scalar(
-        _select_visible_notifications(user_id).where(Notification.id == notification_id)
+        _select_visible_notifications(user_id)
+        .where(Notification.id == notification_id)
+        .with_for_update()
     )
     if notification is None:
         raise NotFoundError
@@ -81,7 +83,8 @@ def set_push_token(session: Session, *, user_session: UserSession, push_token: s
         session.execute(
             update(UserSession).filter_by(push_token=push_token).values(push_token=None)
         )
-    user_session.push_token = push_token
+    # Unlike an attribute assignment, this tolerates a concurrent sign-out.
+    session.execute(update(UserSession).filter_by(id=user_session.id).values(push_token=push_token))
 
 
 def _build_notification_response(notification: Notification) -> NotificationResponse:
