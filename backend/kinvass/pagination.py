@@ -3,7 +3,7 @@
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Sequence
 from dataclasses import dataclass
-from typing import Any, Generic, TypeVar
+from typing import Annotated, Any, Generic, TypeVar
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import from_json, to_json
@@ -14,6 +14,7 @@ from kinvass.errors import InvalidInputError
 from kinvass.schema_base import RequestModel, ResponseModel
 
 Item = TypeVar("Item")
+Int32 = Annotated[int, Field(ge=-(2**31), lt=2**31)]
 SortColumns = Sequence[InstrumentedAttribute[Any]]
 
 
@@ -77,8 +78,12 @@ def decode_cursor(cursor: str, sort_columns: SortColumns) -> tuple[Any, ...]:
         values = from_json(urlsafe_b64decode(cursor))
         RequestModel.reject_nul_characters(values)
         return tuple(
-            TypeAdapter(column.type.python_type).validate_python(value)
+            _validate_sort_value(column.type.python_type, value)
             for column, value in zip(sort_columns, values, strict=True)
         )
     except (TypeError, ValueError) as error:
         raise InvalidInputError("Refresh the list and try again.", field_name="cursor") from error
+
+
+def _validate_sort_value(value_type: type, value: object) -> object:
+    return TypeAdapter(Int32 if value_type is int else value_type).validate_python(value)
