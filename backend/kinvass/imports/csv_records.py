@@ -16,6 +16,15 @@ CHUNK_SIZE = 256 * 1024
 # Below csv.field_size_limit(). It bounds the memory that one record can take.
 MAX_RECORD_LENGTH = 100_000
 NUL_IN_FIRST_LINE = re.compile(r"[^\r\n\0]*+\0")
+NON_ASCII_RUN = re.compile(rb"[\x80-\xff]+")
+OTHER_ENCODING_SEQUENCE = re.compile(
+    rb"""
+    [\xc3-\xc5][\x80-\xbf] | \xe2\x80 | \xef\xbb\xbf  # UTF-8
+    | [a-z][\x87\x8a\x8e\x9f] | [a-z][\x96\x97][a-z]  # Mac Roman
+    | [a-z][\x82\x84\xa1\xa2\xa4]  # MS-DOS code pages 437 and 850
+    """,
+    re.VERBOSE,
+)
 FILE_KINDS_BY_SIGNATURE = {
     b"PK\x03\x04": "a workbook or a ZIP file",
     b"\xd0\xcf\x11\xe0": "an Excel workbook",
@@ -81,6 +90,8 @@ def _detect_encoding(file: BinaryIO) -> str:
 def _is_windows_1252(file: BinaryIO) -> bool:
     """Nearly any bytes decode as Windows-1252, so the decoded text must also be plausible."""
     sample = next(chunk for chunk in _read_chunks(file) if not chunk.isascii())
+    if len(OTHER_ENCODING_SEQUENCE.findall(sample)) >= len(NON_ASCII_RUN.findall(sample)) / 2:
+        return False
     is_plausible = from_bytes(sample, cp_isolation=["cp1252"]).best() is not None
     return is_plausible and _is_decodable(file, "cp1252")
 
