@@ -10,8 +10,9 @@ from kinvass.campaigns.models import Role
 from kinvass.elections.schemas import ElectionResponse
 from kinvass.schema_base import Name, RequestModel, ResponseModel
 
-# Includes aliases such as Asia/Calcutta. Intl.DateTimeFormat rejects the two excluded names.
-TIME_ZONES = available_timezones() - {"Factory", "localtime"}
+# Includes aliases such as Asia/Calcutta. Intl.DateTimeFormat rejects the first two excluded names,
+# and PostgreSQL reads the others as fixed offsets without daylight saving time.
+TIME_ZONES = available_timezones() - {"Factory", "localtime", "CET", "EET", "MET", "WET"}
 
 
 def _validate_region_code(region_code: str) -> str:
