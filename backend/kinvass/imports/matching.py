@@ -81,7 +81,11 @@ def _generate_alias_matches(
     for row in rows:
         voter_sets = (voters_by_alias.get(alias) for alias in _list_aliases(row.fields))
         voters = next(filter(None, voter_sets), set()) - identified_voters
-        candidates = [voter for voter in voters if _has_compatible_id(row, voter)]
+        candidates = [
+            voter
+            for voter in voters
+            if are_ids_compatible(row.fields.external_id, voter.fields.external_id)
+        ]
         candidates = [voter for voter in candidates if voter.is_in_election] or candidates
         if len(candidates) == 1:
             if row.fields.external_id:
@@ -94,9 +98,8 @@ def _generate_alias_matches(
             yield row, None
 
 
-def _has_compatible_id(row: VoterRow, voter: StoredVoter) -> bool:
+def are_ids_compatible(row_id: str | None, stored_id: str | None) -> bool:
     """Spreadsheets drop leading zeros, so those do not distinguish two IDs."""
-    row_id, stored_id = row.fields.external_id, voter.fields.external_id
     return not row_id or not stored_id or row_id.lstrip("0") == stored_id.lstrip("0")
 
 

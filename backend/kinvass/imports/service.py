@@ -19,6 +19,7 @@ from kinvass.events.publisher import publish_campaign_event
 from kinvass.events.schemas import EventTopic
 from kinvass.imports.bulk_writes import insert_voters, update_voters
 from kinvass.imports.csv_table import read_table
+from kinvass.imports.deleted_persons import restore_person_keys
 from kinvass.imports.issues import IssueLog
 from kinvass.imports.matching import RowMatch, match_rows
 from kinvass.imports.schemas import ImportOptions, ImportResponse
@@ -50,6 +51,7 @@ def import_voters(
 
     election = lock_bulk_access(session, user_id=user_id, election_id=election_id).election
     matches = match_rows(rows, load_stored_voters(session, election=election, rows=rows), issue_log)
+    restore_person_keys(session, election, matches)
     _discard_confirmed_wrong_numbers(session, campaign.id, matches)
     created_count = _write_voters(session, election, matches)
     _write_do_not_contact(session, campaign.id, matches)

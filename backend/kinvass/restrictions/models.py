@@ -70,6 +70,19 @@ class WrongNumber(Base):
     created_at: Mapped[CreationTime]
 
 
+class DeletedPerson(Base):
+    """The identity of a deleted voter who has restrictions, by which a later import finds them."""
+
+    __tablename__ = "deleted_persons"
+
+    campaign_id: Mapped[UUID] = mapped_column(
+        ForeignKey(Campaign.id, ondelete="CASCADE"), primary_key=True
+    )
+    person_key: Mapped[str] = mapped_column(Text(collation="C"), primary_key=True)
+    name_key: Mapped[str]
+    external_id: Mapped[str | None]
+
+
 def select_do_not_contact_reason(
     campaign_id: SQLColumnExpression[UUID], person_key: SQLColumnExpression[str]
 ) -> ColumnElement[DoNotContactReason]:

@@ -15,6 +15,7 @@ from kinvass.access import (
 from kinvass.errors import ConflictError
 from kinvass.events.publisher import publish_campaign_event
 from kinvass.events.schemas import EventTopic
+from kinvass.imports.deleted_persons import record_deleted_persons
 from kinvass.outreach.models import Outreach
 from kinvass.pagination import count_rows
 from kinvass.tasks.models import Task, TaskStatus, TaskVoter
@@ -93,4 +94,6 @@ def _apply_action(
 ) -> int:
     if action == BulkAction.RELEASE_CLAIMS:
         return release_claims(session, access=access, condition=condition)
+    if action == BulkAction.DELETE:
+        record_deleted_persons(session, condition)
     return session.connection().execute(STATEMENTS[action].where(condition)).rowcount

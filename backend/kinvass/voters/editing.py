@@ -10,6 +10,7 @@ from kinvass.access import lock_bulk_access, require_manager, require_unclosed_e
 from kinvass.clock import get_now
 from kinvass.elections.models import Election
 from kinvass.errors import ConflictError, InvalidInputError
+from kinvass.imports.deleted_persons import record_deleted_persons, restore_person_keys
 from kinvass.imports.issues import IssueLog
 from kinvass.imports.matching import match_rows
 from kinvass.imports.stored_voters import load_stored_voters
@@ -90,6 +91,7 @@ def delete_voter(session: Session, *, user_id: UUID, voter_id: UUID) -> None:
             error_code="voter_in_use",
         )
     publish_voter_event(session, voter=voter)
+    record_deleted_persons(session, Voter.id == voter_id)
     session.execute(delete(Voter).where(Voter.id == voter_id))
 
 
@@ -124,6 +126,7 @@ def _resolve_person_key(session: Session, election: Election, columns: dict[str,
     rows = [VoterRow(number=1, person_key=person_key, fields=fields, do_not_contact_reason=None)]
     stored_voters = load_stored_voters(session, election=election, rows=rows)
     matches = match_rows(rows, stored_voters, IssueLog())
+    restore_person_keys(session, election, matches)
     for matched_key, (_, voter) in matches.items():
         if voter is None or not voter.is_in_election:
             return matched_key

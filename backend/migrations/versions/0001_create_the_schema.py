@@ -530,6 +530,20 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_task_voters_voter_id"), "task_voters", ["voter_id"], unique=False)
     op.create_table(
+        "deleted_persons",
+        sa.Column("campaign_id", sa.Uuid(), nullable=False),
+        sa.Column("person_key", sa.Text(collation="C"), nullable=False),
+        sa.Column("name_key", sa.Text(), nullable=False),
+        sa.Column("external_id", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["campaign_id"],
+            ["campaigns.id"],
+            name=op.f("fk_deleted_persons_campaign_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("campaign_id", "person_key", name=op.f("pk_deleted_persons")),
+    )
+    op.create_table(
         "do_not_contact",
         sa.Column("campaign_id", sa.Uuid(), nullable=False),
         sa.Column("person_key", sa.Text(collation="C"), nullable=False),
@@ -611,6 +625,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_do_not_contact_outreach_id"), table_name="do_not_contact")
     op.drop_index(op.f("ix_do_not_contact_campaign_id_phone_e164"), table_name="do_not_contact")
     op.drop_table("do_not_contact")
+    op.drop_table("deleted_persons")
     op.drop_index(op.f("ix_task_voters_voter_id"), table_name="task_voters")
     op.drop_table("task_voters")
     op.drop_index(op.f("ix_task_assignments_user_id"), table_name="task_assignments")
