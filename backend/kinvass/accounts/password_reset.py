@@ -1,7 +1,6 @@
 """Password reset with a code that is sent by mail."""
 
 import hmac
-import secrets
 from datetime import timedelta
 
 from fastapi.concurrency import run_in_threadpool
@@ -19,10 +18,9 @@ from kinvass.clock import get_now
 from kinvass.config import Settings
 from kinvass.database import Database
 from kinvass.errors import InvalidInputError
+from kinvass.random_codes import generate_code
 from kinvass.rate_limits import RateLimitRule
 
-# Omits 0, O, 1 and I, which are easy to confuse.
-RESET_CODE_ALPHABET = "23456789ABCDEFGHJKLMNPQRSTUVWXYZ"
 RESET_CODE_LENGTH = 8
 RESET_CODE_LIFETIME_MINUTES = 15
 MAX_FAILED_ATTEMPTS = 5
@@ -86,7 +84,7 @@ def _replace_reset_code(session: Session, email: str, settings: Settings) -> str
     user = lock_credentials(session, email=email)
     if user is None:
         return None
-    reset_code = "".join(secrets.choice(RESET_CODE_ALPHABET) for _ in range(RESET_CODE_LENGTH))
+    reset_code = generate_code(RESET_CODE_LENGTH)
     session.merge(
         PasswordReset(
             user_id=user.id,

@@ -5,6 +5,7 @@ from uuid import UUID
 from email_validator import EmailNotValidError, validate_email
 from pydantic import AfterValidator, Field
 
+from kinvass.random_codes import normalize_code
 from kinvass.schema_base import Name, RequestModel, ResponseModel
 
 # bcrypt's input limit.
@@ -26,16 +27,10 @@ def _reject_long_password(password: str) -> str:
     return password
 
 
-def _normalize_reset_code(text: str) -> str:
-    return "".join(text.split()).upper()
-
-
 Email = Annotated[str, Field(min_length=1, max_length=254), AfterValidator(_normalize_email)]
 Password = Annotated[str, Field(min_length=1), AfterValidator(_reject_long_password)]
 NewPassword = Annotated[str, Field(min_length=8), AfterValidator(_reject_long_password)]
-ResetCode = Annotated[
-    str, Field(min_length=1, max_length=20), AfterValidator(_normalize_reset_code)
-]
+ResetCode = Annotated[str, Field(min_length=1, max_length=20), AfterValidator(normalize_code)]
 
 
 class SignUpRequest(RequestModel):
