@@ -76,6 +76,14 @@ def lock_campaign_access(session: Session, *, user_id: UUID, campaign_id: UUID) 
     return get_campaign_access(session, user_id=user_id, campaign_id=campaign_id)
 
 
+def lock_manager_access(session: Session, *, user_id: UUID, campaign_id: UUID) -> CampaignAccess:
+    """Refuse a volunteer without waiting for the campaign lock, and recheck the role under it."""
+    require_manager(get_campaign_access(session, user_id=user_id, campaign_id=campaign_id))
+    access = lock_campaign_access(session, user_id=user_id, campaign_id=campaign_id)
+    require_manager(access)
+    return access
+
+
 def get_election_access(session: Session, *, user_id: UUID, election_id: UUID) -> ElectionAccess:
     return _load_election_access(session, SELECT_ELECTION_ACCESS, user_id, election_id)
 
@@ -91,8 +99,7 @@ def lock_election_access(session: Session, *, user_id: UUID, election_id: UUID) 
 def lock_bulk_access(session: Session, *, user_id: UUID, election_id: UUID) -> ElectionAccess:
     """Admit a manager who writes many rows of an unclosed election, one at a time per campaign."""
     access = get_election_access(session, user_id=user_id, election_id=election_id)
-    require_manager(access)
-    require_manager(lock_campaign_access(session, user_id=user_id, campaign_id=access.campaign.id))
+    lock_manager_access(session, user_id=user_id, campaign_id=access.campaign.id)
     session.refresh(access.election)
     require_unclosed_election(access.election)
     return access

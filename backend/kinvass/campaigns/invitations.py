@@ -7,9 +7,9 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
-from kinvass.access import CampaignAccess
+from kinvass.access import CampaignAccess, lock_manager_access
 from kinvass.campaigns.invite_codes import generate_invite_code
-from kinvass.campaigns.locks import lock_manager_access, lock_user_against_deletion
+from kinvass.campaigns.locks import lock_user_against_deletion
 from kinvass.campaigns.models import Campaign, Membership, MembershipStatus, Role
 from kinvass.errors import ForbiddenError, NotFoundError
 from kinvass.events.publisher import publish_campaign_event

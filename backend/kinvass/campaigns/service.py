@@ -3,9 +3,9 @@ from uuid import UUID
 from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
-from kinvass.access import CampaignAccess
+from kinvass.access import CampaignAccess, lock_manager_access
 from kinvass.campaigns.invite_codes import generate_invite_code
-from kinvass.campaigns.locks import lock_manager_access, lock_user_against_deletion
+from kinvass.campaigns.locks import lock_user_against_deletion
 from kinvass.campaigns.models import Campaign, Membership, MembershipStatus, Role
 from kinvass.campaigns.schemas import (
     CampaignListResponse,

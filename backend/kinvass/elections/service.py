@@ -4,9 +4,8 @@ from uuid import UUID, uuid4
 from sqlalchemy import exists, func, or_, select
 from sqlalchemy.orm import Session
 
-from kinvass.access import CampaignAccess, get_election_access
+from kinvass.access import CampaignAccess, get_election_access, lock_manager_access
 from kinvass.accounts.models import User
-from kinvass.campaigns.locks import lock_manager_access
 from kinvass.clock import get_now
 from kinvass.elections.announcements import announce_election
 from kinvass.elections.models import Election, ElectionStatus

@@ -5,9 +5,8 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from kinvass.access import get_campaign_access, require_manager
+from kinvass.access import get_campaign_access, lock_manager_access, require_manager
 from kinvass.campaigns.invite_codes import generate_invite_code
-from kinvass.campaigns.locks import lock_manager_access
 from kinvass.campaigns.models import Membership, MembershipStatus, Role
 from kinvass.errors import ConflictError, NotFoundError
 from kinvass.members.events import publish_membership_events

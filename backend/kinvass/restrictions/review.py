@@ -5,7 +5,11 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from kinvass.access import get_election_access, lock_campaign_access, require_manager
+from kinvass.access import (
+    get_election_access,
+    lock_manager_access,
+    require_manager,
+)
 from kinvass.errors import ConflictError, NotFoundError
 from kinvass.outreach.models import Outreach
 from kinvass.pagination import fetch_page
@@ -71,7 +75,7 @@ def _lock_report(
     report = session.get(WrongNumber, report_id)
     if report is None:
         raise NotFoundError
-    require_manager(lock_campaign_access(session, user_id=user_id, campaign_id=report.campaign_id))
+    lock_manager_access(session, user_id=user_id, campaign_id=report.campaign_id)
     voters = session.scalars(
         select(Voter)
         .where(build_person_condition(report.campaign_id, report.person_key))
