@@ -1,6 +1,7 @@
 import { useEffect } from "react";
+import { ErrorBoundary } from "react-error-boundary";
 import { useSelector } from "react-redux";
-import { OverlayHost, ScreenBannerContext, ToastHost } from "./components";
+import { OverlayHost, RenderErrorScreen, ScreenBannerContext, ToastHost } from "./components";
 import { useServices } from "./hooks/useServices";
 import { useStartup } from "./hooks/useStartup";
 import NavigationRoot from "./navigation/NavigationRoot";
@@ -33,9 +34,11 @@ const AppContent = () => {
         <OverlayHost>
             <LockGate>
                 <OverlayHost>
-                    <ScreenBannerContext value={SCREEN_BANNER}>
-                        <NavigationRoot />
-                    </ScreenBannerContext>
+                    <ErrorBoundary FallbackComponent={RenderErrorScreen}>
+                        <ScreenBannerContext value={SCREEN_BANNER}>
+                            <NavigationRoot />
+                        </ScreenBannerContext>
+                    </ErrorBoundary>
                 </OverlayHost>
                 <ToastHost isHidden={isContentHidden} />
             </LockGate>

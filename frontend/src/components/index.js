@@ -29,6 +29,7 @@ export { default as OverlayHost } from "./OverlayHost";
 export { default as PickerField } from "./PickerField";
 export { default as ProgressMeter } from "./ProgressMeter";
 export { default as QueryContent } from "./QueryContent";
+export { default as RenderErrorScreen } from "./RenderErrorScreen";
 export { default as RowGroup } from "./RowGroup";
 export { default as Screen } from "./Screen";
 export { default as ScreenBannerContext } from "./ScreenBannerContext";
