@@ -1,5 +1,6 @@
 const { randomUUID } = require("node:crypto");
 const { SERVER_URL } = require("./addresses");
+const { getButton, getField } = require("./locators");
 
 const PASSWORD = `password-${randomUUID()}`;
 
@@ -27,12 +28,23 @@ const buildAccount = ({ token, user }, password) => ({
     sendRequest: (method, path, body) => sendRequest(token, method, path, body),
 });
 
+const generateEmail = () => `${randomUUID()}@example.org`;
+
 const createAccount = async (displayName) => {
-    const body = { email: `${randomUUID()}@example.org`, password: PASSWORD, displayName };
+    const body = { email: generateEmail(), password: PASSWORD, displayName };
     return buildAccount(await sendRequest(null, "POST", "/auth/signup", body), PASSWORD);
 };
 
 const signInAccount = async ({ email, password }) =>
     buildAccount(await sendRequest(null, "POST", "/auth/login", { email, password }), password);
 
-module.exports = { createAccount, signInAccount };
+/** Creates an account through the UI, starting on the sign-in screen. */
+const submitSignUp = async (page, displayName) => {
+    await getButton(page, "Create an account").click();
+    await getField(page, "Your name").fill(displayName);
+    await getField(page, "E-mail").fill(generateEmail());
+    await getField(page, "Password").fill(PASSWORD);
+    await getButton(page, "Create account").click();
+};
+
+module.exports = { createAccount, signInAccount, submitSignUp };

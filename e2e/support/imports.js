@@ -1,5 +1,6 @@
 const path = require("node:path");
 const { getButton, openTab } = require("./locators");
+const { selectMenuItem } = require("./voters");
 
 const FIXTURE_DIRECTORY = path.resolve(__dirname, "../../dev/fixtures/voter_files");
 
@@ -14,8 +15,7 @@ const buildCsvFile = (name, lines) => ({
 /** Opens the item `title` of the voter list's menu. */
 const openVoterMenuItem = async (page, title) => {
     await openTab(page, "Voters");
-    await getButton(page, "More options").click();
-    await page.getByRole("dialog").getByText(title, { exact: true }).click();
+    await selectMenuItem(page, title);
 };
 
 /** `file` is a path or a result of `buildCsvFile`. */

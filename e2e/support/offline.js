@@ -16,6 +16,12 @@ const reconnectServer = async (page) => {
     await page.evaluate(() => window.devServices.network.setConnected(true));
 };
 
+/** After the next reload, no request completes or times out. */
+const stallRequests = (page) =>
+    page.addInitScript(() => {
+        window.XMLHttpRequest.prototype.send = () => {};
+    });
+
 const listStorageKeys = async (page, keyPart) => {
     const keys = await page.evaluate(() => window.devServices.storage.getAllKeys());
     return keys.filter((key) => key.includes(keyPart));
@@ -49,9 +55,9 @@ const assignCanvass = async (team, voterCount) => {
 
 module.exports = {
     TASK_TITLE,
-    SERVER_URL_PATTERN,
     disconnectServer,
     reconnectServer,
+    stallRequests,
     listStorageKeys,
     waitForPrefetch,
     assignCanvass,

@@ -1,22 +1,15 @@
 const { getButton, openTab } = require("./locators");
+const { VOTER_ROWS, claimVoter, getVoterRow } = require("./voters");
 
 /** Imports Elena Ruiz, claims her for the volunteer, and returns her. */
 const addClaimedVoter = async (team) => {
-    const [voter] = await team.importVoters([
-        {
-            firstName: "Elena",
-            lastName: "Ruiz",
-            addressLine: "41 Alder St, Apt 2",
-            precinct: "4-A",
-            phone: "202-555-0143",
-        },
-    ]);
-    return team.volunteer.sendRequest("POST", `/voters/${voter.id}/claim`);
+    const [voter] = await team.importVoters(VOTER_ROWS.filter((row) => row.lastName === "Ruiz"));
+    return claimVoter(team.volunteer, voter);
 };
 
 const openVoter = async (page, name) => {
     await openTab(page, "Voters");
-    await page.getByRole("button", { name }).click();
+    await getVoterRow(page, name).click();
 };
 
 const selectOptions = async (page, optionNames) => {

@@ -33,10 +33,9 @@ const selectMenuItem = async (page, title) => {
     await getButton(page.getByRole("dialog"), title).click();
 };
 
-/** Claims `voter` and logs an entry, through the API. */
-const claimAndLogOutreach = async (account, voter, entry) => {
-    await account.sendRequest("POST", `/voters/${voter.id}/claim`);
-    await account.sendRequest("POST", "/outreach", {
+/** Logs an entry through the API. */
+const postOutreach = (account, voter, entry) =>
+    account.sendRequest("POST", "/outreach", {
         clientId: randomUUID(),
         voterId: voter.id,
         method: "call",
@@ -44,13 +43,21 @@ const claimAndLogOutreach = async (account, voter, entry) => {
         occurredAt: new Date().toISOString(),
         ...entry,
     });
+
+const claimVoter = (account, voter) => account.sendRequest("POST", `/voters/${voter.id}/claim`);
+
+const claimAndLogOutreach = async (account, voter, entry) => {
+    await claimVoter(account, voter);
+    await postOutreach(account, voter, entry);
 };
 
 module.exports = {
     VOTER_ROWS,
     claimAndLogOutreach,
+    claimVoter,
     getVoterRow,
     getVoterSearch,
     openVoterList,
+    postOutreach,
     selectMenuItem,
 };

@@ -1,8 +1,10 @@
 const { randomUUID } = require("node:crypto");
-const { createAccount, signInAccount } = require("../support/accounts");
+const { createAccount, signInAccount, submitSignUp } = require("../support/accounts");
 const { test, expect } = require("../support/fixtures");
 const { getButton, getField, getText, openTab } = require("../support/locators");
 const { readResetCode } = require("../support/mail");
+const { openVoter } = require("../support/outreach");
+const { claimVoter, getVoterRow, postOutreach } = require("../support/voters");
 
 const NEW_PASSWORD = `password-${randomUUID()}`;
 
@@ -38,18 +40,14 @@ const claimTwoVoters = async (team) => {
         { firstName: "Elena", lastName: "Ruiz" },
     ]);
     for (const voter of voters) {
-        await team.volunteer.sendRequest("POST", `/voters/${voter.id}/claim`);
+        await claimVoter(team.volunteer, voter);
     }
     return voters;
 };
 
 test("a new user signs up and stays signed in after a restart", async ({ openApp }) => {
     const page = await openApp();
-    await getButton(page, "Create an account").click();
-    await getField(page, "Your name").fill("Kai Moana");
-    await getField(page, "E-mail").fill(`${randomUUID()}@example.org`);
-    await getField(page, "Password").fill(NEW_PASSWORD);
-    await getButton(page, "Create account").click();
+    await submitSignUp(page, "Kai Moana");
     await expect(getText(page, "Your campaigns")).toBeVisible();
 
     await page.reload();
@@ -141,8 +139,7 @@ test("a half-written note survives the lock", async ({ openApp, team }) => {
     await claimTwoVoters(team);
     const page = await openApp({ account: team.volunteer, campaign: team.campaign });
     await enableLock(page);
-    await openTab(page, "Voters");
-    await page.getByRole("button", { name: "Grace Abbott" }).click();
+    await openVoter(page, "Grace Abbott");
     await getButton(page, "Log outreach").click();
     const noteField = page.getByRole("textbox", { name: "Note" });
     await noteField.fill("Wants a yard");
@@ -178,13 +175,7 @@ test("acceptance 12: deletion releases claims and anonymizes outreach", async ({
 }) => {
     const { volunteer, manager, campaign } = team;
     const [contactedVoter] = await claimTwoVoters(team);
-    await volunteer.sendRequest("POST", "/outreach", {
-        clientId: randomUUID(),
-        voterId: contactedVoter.id,
-        method: "door",
-        result: "reached",
-        occurredAt: new Date().toISOString(),
-    });
+    await postOutreach(volunteer, contactedVoter, { method: "door" });
     const page = await openApp({ account: volunteer, campaign });
 
     await openTab(page, "Settings");
@@ -202,6 +193,6 @@ test("acceptance 12: deletion releases claims and anonymizes outreach", async ({
     const managerPage = await openApp({ account: manager, campaign });
     await openTab(managerPage, "Voters");
     await expect(getText(managerPage, "Unclaimed")).toHaveCount(2);
-    await managerPage.getByRole("button", { name: "Grace Abbott" }).click();
+    await getVoterRow(managerPage, "Grace Abbott").click();
     await expect(managerPage.getByText("Door · Deleted volunteer")).toBeVisible();
 });

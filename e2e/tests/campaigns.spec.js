@@ -1,5 +1,4 @@
-const { randomUUID } = require("node:crypto");
-const { createAccount } = require("../support/accounts");
+const { createAccount, submitSignUp } = require("../support/accounts");
 const {
     fillElection,
     openCampaignSettings,
@@ -34,11 +33,7 @@ test("acceptance 2: a user who enters the code appears as a volunteer", async ({
 test("an invite link survives sign-up", async ({ openApp, team }) => {
     const page = await openApp({ path: `/join/${team.campaign.inviteCode}` });
 
-    await getButton(page, "Create an account").click();
-    await getField(page, "Your name").fill("Kai Moana");
-    await getField(page, "E-mail").fill(`${randomUUID()}@example.org`);
-    await getField(page, "Password").fill(randomUUID());
-    await getButton(page, "Create account").click();
+    await submitSignUp(page, "Kai Moana");
     await getButton(page, "Join campaign").click();
 
     await expect(page.getByRole("tab", { name: "Matches" })).toBeVisible();
@@ -66,6 +61,21 @@ test("a removed member sees the notice without refreshing", async ({ openApp, te
     await getButton(managerPage, "Remove").click();
 
     await expect(getText(volunteerPage, "You were removed from this campaign")).toBeVisible();
+});
+
+test("a promotion replaces the open Matches tab with the manager's dashboard", async ({
+    openApp,
+    team,
+}) => {
+    const { campaign, manager, volunteer } = team;
+    const page = await openApp({ account: volunteer, campaign });
+    await openTab(page, "Matches");
+
+    const rolePath = `/campaigns/${campaign.id}/members/${volunteer.user.id}/role`;
+    await manager.sendRequest("PUT", rolePath, { role: "manager" });
+
+    await expect(page.getByRole("tab", { name: "Volunteers" })).toBeVisible();
+    await expect(getButton(page, "0 Supporters")).toBeVisible();
 });
 
 test("the only manager can leave after promoting a member", async ({ openApp, team }) => {

@@ -1,11 +1,13 @@
-const { createAccount } = require("../support/accounts");
+const { createAccount, submitSignUp } = require("../support/accounts");
 const { fillElection, pressRow, submitInviteCode } = require("../support/campaigns");
 const { prepareDemo } = require("../support/demo");
 const { expect, test } = require("../support/fixtures");
 const { chooseFile, getFixturePath } = require("../support/imports");
 const { getButton, getField, getText, openTab } = require("../support/locators");
-const { logOutreach, openVoter } = require("../support/outreach");
+const { logOutreach, openVoter, selectOptions } = require("../support/outreach");
 const { findSeriousViolations } = require("../support/screenshots");
+const { createTask } = require("../support/tasks");
+const { VOTER_ROWS, postOutreach } = require("../support/voters");
 
 const INVITE_CODE_PATTERN = /^[A-HJ-NP-Z2-9]{6}$/;
 const MANAGER_TILE_LABELS = ["Voters", "Claimed", "Supporters", "Open tasks", "Overdue", "Done"];
@@ -21,11 +23,7 @@ test("acceptance 1: a new campaign shows zeros, the manager role and an invite c
     openApp,
 }) => {
     const page = await openApp();
-    await getButton(page, "Create an account").click();
-    await getField(page, "Your name").fill("Dana Kim");
-    await getField(page, "E-mail").fill(`${crypto.randomUUID()}@example.org`);
-    await getField(page, "Password").fill(crypto.randomUUID());
-    await getButton(page, "Create account").click();
+    await submitSignUp(page, "Dana Kim");
 
     await createCampaign(page);
 
@@ -60,6 +58,28 @@ test("a volunteer's outreach to an imported voter appears on the open manager da
     await expect(getText(managerPage, "1 contacted")).toBeVisible();
     await expect(getButton(managerPage, "1 Claimed")).toBeVisible();
     await expect(getButton(managerPage, "1 Supporters")).toBeVisible();
+});
+
+test("the server accepts a follow-up call from Up next after its task is done", async ({
+    openApp,
+    team,
+}) => {
+    const { campaign, volunteer } = team;
+    const [voter] = await team.importVoters(VOTER_ROWS);
+    const task = await createTask(team);
+    const today = new Date().toLocaleDateString("en-CA", { timeZone: campaign.timeZone });
+    await postOutreach(volunteer, voter, { taskId: task.id, followUpDate: today });
+    await volunteer.sendRequest("POST", `/tasks/${task.id}/done`);
+    const page = await openApp({ account: volunteer, campaign });
+
+    await getButton(page, "Call").click();
+    await getButton(page, "Claim and call").click();
+    await selectOptions(page, ["Reached"]);
+    await getButton(page, "Save").click();
+
+    await expect
+        .poll(() => volunteer.sendRequest("GET", `/voters/${voter.id}`))
+        .toMatchObject({ contactCount: 2 });
 });
 
 test.describe("demo campaign", () => {

@@ -3,15 +3,16 @@ const { test, expect } = require("../support/fixtures");
 const { getButton, getText, openTab } = require("../support/locators");
 const {
     TASK_TITLE,
-    SERVER_URL_PATTERN,
     assignCanvass,
     disconnectServer,
     listStorageKeys,
     reconnectServer,
+    stallRequests,
     waitForPrefetch,
 } = require("../support/offline");
 const { addClaimedVoter, logOutreach, openVoter } = require("../support/outreach");
 const { startWork } = require("../support/tasks");
+const { getVoterSearch } = require("../support/voters");
 
 const openPrefetchedApp = async ({ openApp, team }) => {
     const page = await openApp({ account: team.volunteer, campaign: team.campaign });
@@ -81,6 +82,7 @@ test("stores exactly 300 entries after a termination in mid-sync", async ({ open
     await disconnectServer(page);
     await startWork(page, TASK_TITLE);
     await getButton(page, /^No answer/).click();
+    await expect.poll(() => listStorageKeys(page, "outreachQueue/")).toHaveLength(1);
     await page.evaluate(
         copyQueuedEntry,
         (await listVoters()).map(({ id }) => id),
@@ -139,14 +141,14 @@ test("tells a removed member at the next sync, and erases the cache", async ({ o
 test("starts and logs an entry while every request hangs", async ({ openApp, team }) => {
     await assignCanvass(team, 3);
     const page = await openPrefetchedApp({ openApp, team });
-    await page.route(SERVER_URL_PATTERN, () => {});
+    await stallRequests(page);
 
     await page.reload();
 
-    await expect(getText(page, TASK_TITLE)).toBeVisible({ timeout: 9000 });
+    await expect(getText(page, TASK_TITLE)).toBeVisible();
     await openVoter(page, "Grace Abbott2");
     await logOutreach(page, ["Door", "No answer"]);
-    await expect(getText(page, "Pending")).toBeVisible({ timeout: 5000 });
+    await expect(getText(page, "Pending")).toBeVisible();
 });
 
 test("works and searches a 5,000-voter task after an offline cold start", async ({
@@ -160,7 +162,7 @@ test("works and searches a 5,000-voter task after an offline cold start", async 
     await page.reload();
 
     await openTab(page, "Voters");
-    await page.getByPlaceholder("Name, address or phone").fill("abbott5000");
+    await getVoterSearch(page).fill("abbott5000");
     await expect(getText(page, "Grace Abbott5000")).toBeVisible();
     await startWork(page, TASK_TITLE);
     await getButton(page, /^No answer/).click();

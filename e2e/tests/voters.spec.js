@@ -1,8 +1,10 @@
 const { test, expect } = require("../support/fixtures");
 const { getButton, getField, getText } = require("../support/locators");
+const { waitForPrefetch } = require("../support/offline");
 const {
     VOTER_ROWS,
     claimAndLogOutreach,
+    claimVoter,
     getVoterRow,
     getVoterSearch,
     openVoterList,
@@ -64,10 +66,11 @@ test("a call claims the voter and ends in a logged entry", async ({ openApp, tea
 test("the offline list searches the saved voters", async ({ openApp, team }) => {
     const voters = await team.importVoters(VOTER_ROWS);
     for (const voter of voters.slice(2, 4)) {
-        await team.volunteer.sendRequest("POST", `/voters/${voter.id}/claim`);
+        await claimVoter(team.volunteer, voter);
     }
     const page = await openVoterList(openApp, team, team.volunteer);
     await expect(getText(page, "7 in General election")).toBeVisible();
+    await waitForPrefetch(page);
 
     await page.context().setOffline(true);
     await expect(getText(page, "2 saved in General election")).toBeVisible();
@@ -111,7 +114,7 @@ test("a manager adds and then edits a voter", async ({ openApp, team }) => {
 
 test("a bulk deletion shows its count and keeps a claimed voter", async ({ openApp, team }) => {
     const [voter] = await team.importVoters(VOTER_ROWS);
-    await team.volunteer.sendRequest("POST", `/voters/${voter.id}/claim`);
+    await claimVoter(team.volunteer, voter);
     const page = await openVoterList(openApp, team, team.manager);
 
     await selectMenuItem(page, "Change everyone in this list");
