@@ -3,6 +3,7 @@ const { SERVER_URL } = require("../support/addresses");
 const { prepareDemo } = require("../support/demo");
 const { expect, test } = require("../support/fixtures");
 const { getButton, getText } = require("../support/locators");
+const { assignCanvass } = require("../support/offline");
 const { captureScreen } = require("../support/screenshots");
 
 // The tests share the demo campaign, which only one of them may seed.
@@ -29,6 +30,13 @@ test("volunteer dashboard and follow-ups", async ({ openApp }) => {
     await getButton(page, "Back").click();
     await page.context().setOffline(true);
     await captureScreen(page, "dashboard-volunteer-offline");
+});
+
+test("dashboard of a volunteer with a canvass", async ({ openApp, team }) => {
+    await assignCanvass(team, 4);
+    const page = await openApp({ account: team.volunteer, campaign: team.campaign });
+    await expect(getButton(page, "Open task")).toBeVisible();
+    await captureScreen(page, "dashboard-volunteer-canvass");
 });
 
 test("dashboard of a new campaign", async ({ openApp }) => {

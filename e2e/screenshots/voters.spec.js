@@ -90,6 +90,17 @@ test("voter details", async ({ openApp, team }) => {
     await captureDetail(page, "Henry Abbott", "voters-detail-offline");
 });
 
+test("voter detail without data", async ({ openApp, team }) => {
+    const [voter] = await team.importVoters(VOTER_ROWS);
+    const page = await openVoterList(openApp, team, team.volunteer);
+    // The unanswered request shows the skeleton until it times out.
+    await page.route(`${SERVER_URL}/voters/${voter.id}`, () => {});
+    await getVoterRow(page, "Grace Abbott").click();
+    await captureScreen(page, "voters-detail-loading");
+    await expect(getText(page, "Couldn't load this voter")).toBeVisible();
+    await captureScreen(page, "voters-detail-error");
+});
+
 test("voter list states and form", async ({ openApp, team }) => {
     const page = await openApp({ account: team.manager, campaign: team.campaign });
     const heldRoute = new Promise((resolve) => page.route(isListUrl, resolve, { times: 1 }));

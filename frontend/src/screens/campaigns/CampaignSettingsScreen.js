@@ -6,7 +6,7 @@ import { useMembers } from "../../hooks/useMembers";
 import { usePullToRefresh } from "../../hooks/usePullToRefresh";
 import { formatMemberCount } from "../../utils/members";
 import { formatTimeZone, getCountryName } from "../../utils/regions";
-import { formatQuantity, joinDetails } from "../../utils/text";
+import { formatQuantity } from "../../utils/text";
 import CampaignCard from "./CampaignCard";
 
 const CampaignSettingsScreen = ({ navigation }) => {
@@ -26,10 +26,10 @@ const CampaignSettingsScreen = ({ navigation }) => {
             <RowGroup>
                 <ListRow
                     title={isManager ? "Name and region" : "Region"}
-                    subtitle={joinDetails([
+                    subtitle={[
                         getCountryName(campaign.regionCode),
                         formatTimeZone(campaign.timeZone),
-                    ])}
+                    ].join("\n")}
                     leading={<IconCircle icon="earth" />}
                     onPress={isManager ? openForm : undefined}
                 />

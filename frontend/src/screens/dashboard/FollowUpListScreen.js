@@ -25,7 +25,7 @@ const FollowUpListScreen = ({ navigation }) => {
     const renderVoter = (voter) => (
         <ListRow
             title={formatVoterName(voter)}
-            titleLineCount={2}
+            titleLineCount={3}
             subtitle={voter.latestEntry?.note || formatAddress(voter)}
             subtitleLineCount={2}
             leading={<InitialsAvatar name={formatVoterName(voter)} tone="primary" />}

@@ -29,6 +29,7 @@ const Leaderboard = ({ activity: { days, leaderboard } }) => {
                     <ListRow
                         key={member.userId}
                         title={member.displayName}
+                        titleLineCount={1}
                         leading={
                             <>
                                 <SecondaryText variant="labelLarge" style={styles.rank}>

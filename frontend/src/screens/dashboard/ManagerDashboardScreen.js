@@ -1,4 +1,5 @@
 import { useCampaign } from "../../hooks/useCampaign";
+import ClosedElectionNotice from "../elections/ClosedElectionNotice";
 import PushPermissionCard from "../notifications/PushPermissionCard";
 import ActivityChart from "./ActivityChart";
 import DashboardFrame from "./DashboardFrame";
@@ -12,7 +13,7 @@ import SetupSection from "./SetupSection";
 import UpNextSection from "./UpNextSection";
 
 const ManagerDashboardScreen = () => {
-    const { campaign } = useCampaign();
+    const { campaign, election: selectedElection } = useCampaign();
 
     const renderElection = (counts) => {
         // A new election can reach the dashboard before it reaches the campaign list.
@@ -24,6 +25,7 @@ const ManagerDashboardScreen = () => {
 
     const renderOverview = ({ setup, elections, activity }) => (
         <>
+            {elections.length === 0 && <ClosedElectionNotice electionId={selectedElection?.id} />}
             <SetupSection setup={setup} />
             {elections.map(renderElection)}
             {elections.length === 0 && <ElectionTiles />}

@@ -60,3 +60,14 @@ test("lists only the set-up steps that remain", async () => {
     expect(screen.getByText("Assign the first task")).toBeOnTheScreen();
     expect(screen.queryByText("Import your voter list")).not.toBeOnTheScreen();
 });
+
+test("leads to the elections when all of them are closed", async () => {
+    const elections = [buildElection({ status: "closed" })];
+    const device = createTestDevice({ campaign: buildCampaign({ role: "manager", elections }) });
+    device.fakeApi.setResponse("getDashboard", buildDashboard(buildOverview({ elections: [] })));
+    await device.launchApp();
+
+    await pressButton(/^Manage$/);
+
+    expect(screen.getByRole("button", { name: "New election" })).toBeOnTheScreen();
+});

@@ -36,7 +36,7 @@ const TaskWorkContent = ({ task }) => {
                 <EmptyWorkListState />
             ) : (
                 <EmptyState
-                    icon="clipboard-check-outline"
+                    icon="clipboard-off-outline"
                     tone="neutral"
                     title={
                         task.status === "cancelled"

@@ -38,7 +38,12 @@ const ManagerTaskList = () => {
         />
     );
     const noTasksState = isClosed ? (
-        <EmptyState icon="clipboard-check-outline" title="This election had no tasks" />
+        <EmptyState
+            icon="clipboard-check-outline"
+            tone="neutral"
+            title="This election had no tasks"
+            message="Reopen it, or add another election, to assign tasks."
+        />
     ) : (
         <EmptyState
             icon="clipboard-plus-outline"

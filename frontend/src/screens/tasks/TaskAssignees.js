@@ -88,6 +88,7 @@ const TaskAssignees = ({ task, canManage }) => {
                     <ListRow
                         key={assignment.userId}
                         title={assignment.displayName}
+                        titleLineCount={2}
                         subtitle={findOption(TASK_STATUS_OPTIONS, assignment.status).label}
                         leading={<InitialsAvatar name={assignment.displayName} />}
                         trailingAction={canManage ? renderMenu(assignment) : null}

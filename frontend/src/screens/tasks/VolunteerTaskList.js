@@ -23,7 +23,12 @@ const VolunteerTaskList = () => {
     );
 
     const noTasksState = isElectionClosed(election.id) ? (
-        <EmptyState icon="clipboard-check-outline" title="You had no tasks in this election" />
+        <EmptyState
+            icon="clipboard-check-outline"
+            tone="neutral"
+            title="You had no tasks in this election"
+            message="We'll tell you when you get one in the next election."
+        />
     ) : (
         <EmptyState
             icon="clipboard-check-outline"

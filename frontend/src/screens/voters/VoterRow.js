@@ -1,6 +1,7 @@
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import { AppIcon, InitialsAvatar, ListRow } from "../../components";
+import { NARROW_WINDOW_WIDTH } from "../../theme";
 import { joinDetails } from "../../utils/text";
 import { formatAddress, formatVoterName } from "../../utils/voters";
 import VoterRowStatus from "./VoterRowStatus";
@@ -12,6 +13,8 @@ import VoterRowStatus from "./VoterRowStatus";
  */
 const VoterRow = ({ voter, trailing = <VoterRowStatus voter={voter} />, ...rowProps }) => {
     const { tones } = useTheme();
+    // In a narrow window the name needs the avatar's width.
+    const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
     const name = formatVoterName(voter);
 
     const renderMarker = (label, icon, tone) => (
@@ -23,7 +26,7 @@ const VoterRow = ({ voter, trailing = <VoterRowStatus voter={voter} />, ...rowPr
     return (
         <ListRow
             title={name}
-            titleLineCount={2}
+            titleLineCount={3}
             titleAccessory={
                 <>
                     {voter.isPriority ? renderMarker("Priority", "star", "secondary") : null}
@@ -32,7 +35,7 @@ const VoterRow = ({ voter, trailing = <VoterRowStatus voter={voter} />, ...rowPr
             }
             subtitle={joinDetails([formatAddress(voter), voter.precinct])}
             subtitleLineCount={2}
-            leading={<InitialsAvatar name={name} tone="primary" />}
+            leading={isNarrow ? null : <InitialsAvatar name={name} tone="primary" />}
             trailing={trailing}
             {...rowProps}
         />
