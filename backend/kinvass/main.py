@@ -90,7 +90,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
 def _tune_interpreter() -> None:
     # Exclude the loaded modules from full collections, each of which otherwise takes over 100 ms.
     gc.freeze()
-    # At the default of 700 allocations, an import spends a fifth of its time in collections.
+    # At the default of 700 allocations, collections repeatedly traverse the rows of an import.
     gc.set_threshold(50_000)
     # While an import parses, other requests wait this long for the GIL after each database call.
     sys.setswitchinterval(0.0005)

@@ -10,7 +10,7 @@ from kinvass.events.buffer import EventBuffer
 from kinvass.events.schemas import ClientEvent, EventEnvelope, EventTopic
 
 # A client answers a message with several requests, so a large audience is told at this rate.
-CLIENTS_PER_SECOND = 20
+CLIENTS_PER_SECOND = 10
 MAX_SPREAD_SECONDS = 60
 AUTHORIZATION_TOPICS = (EventTopic.ACCOUNTS, EventTopic.CAMPAIGNS)
 

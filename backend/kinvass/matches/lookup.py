@@ -4,10 +4,11 @@ A phone hash can be reversed by enumeration, so submitted hashes are never store
 """
 
 from collections import defaultdict
+from collections.abc import Iterable
 from uuid import UUID
 
 from limits import RateLimitItemPerDay
-from sqlalchemy import ColumnElement, and_, func, literal, select
+from sqlalchemy import ColumnElement, Uuid, func, literal, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -39,12 +40,9 @@ def look_up_matches(
     rate_limiter.consume_quota(DAILY_HASH_RULE, user_id, cost=len(body.phone_hashes))
 
     phone_hashes = [bytes.fromhex(phone_hash) for phone_hash in body.phone_hashes]
-    is_match = _build_match_condition(access.election.id, set(phone_hashes))
-    voter_ids_by_hash = defaultdict(list)
-    for phone_hash, voter_id in session.execute(select(Voter.phone_hash, Voter.id).where(is_match)):
-        voter_ids_by_hash[phone_hash].append(voter_id)
-
-    new_match_count = _insert_suggestions(session, access=access, is_match=is_match)
+    voter_ids_by_hash = _find_voter_ids(session, access=access, phone_hashes=set(phone_hashes))
+    matched_ids = [voter_id for voter_ids in voter_ids_by_hash.values() for voter_id in voter_ids]
+    new_match_count = _insert_suggestions(session, access=access, voter_ids=matched_ids)
     if new_match_count > 0:
         publish_match_event(session, user_id=user_id, campaign_id=access.campaign.id)
         if body.should_notify:
@@ -54,16 +52,31 @@ def look_up_matches(
     )
 
 
-def _build_match_condition(election_id: UUID, phone_hashes: set[bytes]) -> ColumnElement[bool]:
-    # psycopg sends one string much faster than an array. Sorted lookups share their index pages.
-    hex_hashes = func.string_to_array(",".join(map(bytes.hex, sorted(phone_hashes))), ",")
-    submitted_hash = func.decode(func.unnest(hex_hashes).column_valued(), "hex")
-    return and_(Voter.election_id == election_id, Voter.phone_hash == submitted_hash)
+def _find_voter_ids(
+    session: Session, *, access: ElectionAccess, phone_hashes: set[bytes]
+) -> dict[bytes, list[UUID]]:
+    # Lookups in sorted order share their index pages.
+    submitted_hash = func.decode(_unnest_texts(map(bytes.hex, sorted(phone_hashes))), "hex")
+    hashes = select(submitted_hash.label("phone_hash")).subquery()
+    # OFFSET 0 forces an index lookup per hash. Otherwise PostgreSQL may hash the whole election.
+    voters = (
+        select(Voter.phone_hash, Voter.id, Voter.election_id)
+        .where(Voter.phone_hash == hashes.c.phone_hash)
+        .offset(0)
+        .lateral()
+    )
+    rows = session.execute(
+        select(voters.c.phone_hash, voters.c.id).join_from(
+            hashes, voters, voters.c.election_id == access.election.id
+        )
+    ).all()
+    voter_ids_by_hash = defaultdict(list)
+    for phone_hash, voter_id in rows:
+        voter_ids_by_hash[phone_hash].append(voter_id)
+    return voter_ids_by_hash
 
 
-def _insert_suggestions(
-    session: Session, *, access: ElectionAccess, is_match: ColumnElement[bool]
-) -> int:
+def _insert_suggestions(session: Session, *, access: ElectionAccess, voter_ids: list[UUID]) -> int:
     """Return the number of matches that did not exist yet."""
     suggestions = (
         select(
@@ -73,7 +86,8 @@ def _insert_suggestions(
             Voter.id,
             literal(get_now()),
         )
-        .where(is_match, IS_CONTACTABLE)
+        .where(Voter.id == _unnest_texts(sorted(map(str, voter_ids))).cast(Uuid))
+        .where(IS_CONTACTABLE)
         # FOR KEY SHARE skips a concurrently deleted voter, which would violate the foreign key.
         .with_for_update(of=Voter, read=True, key_share=True)
     )
@@ -84,6 +98,11 @@ def _insert_suggestions(
         .execution_options(preserve_rowcount=True)
     )
     return session.connection().execute(statement).rowcount
+
+
+def _unnest_texts(texts: Iterable[str]) -> ColumnElement[str]:
+    """Return a column of `texts`. psycopg sends one string much faster than an array."""
+    return func.unnest(func.string_to_array(",".join(texts), ",")).column_valued()
 
 
 def _notify_of_new_matches(session: Session, *, access: ElectionAccess, match_count: int) -> None:

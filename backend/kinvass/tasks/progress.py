@@ -4,7 +4,7 @@ from collections import Counter
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, exists, func, or_, select
+from sqlalchemy import and_, bindparam, case, exists, false, func, or_, select, true
 from sqlalchemy.orm import Session
 
 from kinvass.access import CampaignAccess
@@ -39,15 +39,12 @@ IS_VOTER_CONTACTABLE = (
 )
 # A voter who has voted or must not be contacted leaves the list, unless already completed.
 IS_VOTER_LISTED = or_(IS_VOTER_COMPLETED, IS_VOTER_CONTACTABLE)
+# True if completed, false if remaining, and NULL if not listed. CASE runs each lookup at most once.
+COMPLETION = case((IS_VOTER_COMPLETED, true()), (IS_VOTER_CONTACTABLE, false())).label("completion")
 SELECT_PROGRESS = (
-    select(
-        TaskVoter.task_id,
-        TaskVoter.assignee_id,
-        func.count(),
-        func.count().filter(IS_VOTER_COMPLETED),
-    )
-    .where(TaskVoter.task_id.in_(bindparam("task_ids")), IS_VOTER_LISTED)
-    .group_by(TaskVoter.task_id, TaskVoter.assignee_id)
+    select(TaskVoter.task_id, TaskVoter.assignee_id, COMPLETION, func.count())
+    .where(TaskVoter.task_id.in_(bindparam("task_ids")))
+    .group_by(TaskVoter.task_id, TaskVoter.assignee_id, "completion")
 )
 
 # The key None counts the voters that are on every assignee's list.
@@ -65,9 +62,11 @@ def build_task_responses(
     voter_counts = {task.id: CountsByAssignee() for task in tasks}
     completed_counts = {task.id: CountsByAssignee() for task in tasks}
     rows = session.execute(SELECT_PROGRESS, {"task_ids": list(voter_counts)})
-    for task_id, assignee_id, voter_count, completed_count in rows:
-        voter_counts[task_id][assignee_id] = voter_count
-        completed_counts[task_id][assignee_id] = completed_count
+    for task_id, assignee_id, is_completed, voter_count in rows:
+        if is_completed is not None:
+            voter_counts[task_id][assignee_id] += voter_count
+        if is_completed:
+            completed_counts[task_id][assignee_id] = voter_count
 
     today = get_today(access.campaign.time_zone)
     return [

@@ -41,12 +41,10 @@ def preview_task_voters(
 
     is_reserved = _build_reserved_condition(access, body, body.task_id)
     is_listed = _build_listed_condition(body.task_id)
-    match_count, listed_count, reserved_count = session.execute(
-        select(
-            func.count(),
-            func.count().filter(is_listed),
-            func.count().filter(is_reserved, is_listed),
-        ).where(_build_match_condition(access, body))
+    is_match = _build_match_condition(access, body)
+    match_count = count_rows(session, select(Voter.id).where(is_match))
+    listed_count, reserved_count = session.execute(
+        select(func.count(), func.count().filter(is_reserved)).where(is_match, is_listed)
     ).one()
     excluded_count = 0 if body.includes_reserved_voters else reserved_count
     return TaskVoterPreviewResponse(

@@ -56,6 +56,7 @@ class Voter(Base):
         ),
         UniqueConstraint("election_id", "person_key"),
         Index(None, "election_id", "sort_name", "id"),
+        Index(None, "election_id", "precinct"),
         Index(None, "phone_hash", postgresql_where=text("phone_hash IS NOT NULL")),
         Index(None, "claimed_by", postgresql_where=text("claimed_by IS NOT NULL")),
         Index(None, "follow_up_user_id", postgresql_where=text("follow_up_user_id IS NOT NULL")),

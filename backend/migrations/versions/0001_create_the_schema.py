@@ -89,6 +89,20 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
     op.create_table(
+        "deleted_persons",
+        sa.Column("campaign_id", sa.Uuid(), nullable=False),
+        sa.Column("person_key", sa.Text(collation="C"), nullable=False),
+        sa.Column("name_key", sa.Text(), nullable=False),
+        sa.Column("external_id", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["campaign_id"],
+            ["campaigns.id"],
+            name=op.f("fk_deleted_persons_campaign_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("campaign_id", "person_key", name=op.f("pk_deleted_persons")),
+    )
+    op.create_table(
         "elections",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("campaign_id", sa.Uuid(), nullable=False),
@@ -319,6 +333,9 @@ def upgrade() -> None:
         postgresql_where=sa.text("claimed_by IS NOT NULL"),
     )
     op.create_index(
+        op.f("ix_voters_election_id_precinct"), "voters", ["election_id", "precinct"], unique=False
+    )
+    op.create_index(
         op.f("ix_voters_election_id_sort_name_id"),
         "voters",
         ["election_id", "sort_name", "id"],
@@ -530,20 +547,6 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_task_voters_voter_id"), "task_voters", ["voter_id"], unique=False)
     op.create_table(
-        "deleted_persons",
-        sa.Column("campaign_id", sa.Uuid(), nullable=False),
-        sa.Column("person_key", sa.Text(collation="C"), nullable=False),
-        sa.Column("name_key", sa.Text(), nullable=False),
-        sa.Column("external_id", sa.Text(), nullable=True),
-        sa.ForeignKeyConstraint(
-            ["campaign_id"],
-            ["campaigns.id"],
-            name=op.f("fk_deleted_persons_campaign_id"),
-            ondelete="CASCADE",
-        ),
-        sa.PrimaryKeyConstraint("campaign_id", "person_key", name=op.f("pk_deleted_persons")),
-    )
-    op.create_table(
         "do_not_contact",
         sa.Column("campaign_id", sa.Uuid(), nullable=False),
         sa.Column("person_key", sa.Text(collation="C"), nullable=False),
@@ -625,7 +628,6 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_do_not_contact_outreach_id"), table_name="do_not_contact")
     op.drop_index(op.f("ix_do_not_contact_campaign_id_phone_e164"), table_name="do_not_contact")
     op.drop_table("do_not_contact")
-    op.drop_table("deleted_persons")
     op.drop_index(op.f("ix_task_voters_voter_id"), table_name="task_voters")
     op.drop_table("task_voters")
     op.drop_index(op.f("ix_task_assignments_user_id"), table_name="task_assignments")
@@ -658,6 +660,7 @@ def downgrade() -> None:
         postgresql_where=sa.text("follow_up_user_id IS NOT NULL"),
     )
     op.drop_index(op.f("ix_voters_election_id_sort_name_id"), table_name="voters")
+    op.drop_index(op.f("ix_voters_election_id_precinct"), table_name="voters")
     op.drop_index(
         op.f("ix_voters_claimed_by"),
         table_name="voters",
@@ -672,6 +675,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_memberships_user_id"), table_name="memberships")
     op.drop_table("memberships")
     op.drop_table("elections")
+    op.drop_table("deleted_persons")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
     op.drop_table("password_resets")

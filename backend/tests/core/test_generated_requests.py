@@ -33,7 +33,13 @@ SCENARIO_KEYS_BY_FIELD = {
 
 schema = schemathesis.openapi.from_dict(
     create_unconfigured_app().openapi(),
-    config=schemathesis.Config.from_dict({"seed": 1, "phases": {"coverage": {"enabled": False}}}),
+    config=schemathesis.Config.from_dict(
+        {
+            "seed": 1,
+            "generation": {"with-security-parameters": False},
+            "phases": {"coverage": {"enabled": False}},
+        }
+    ),
 )
 
 
