@@ -1,5 +1,5 @@
 import { useDispatch, useSelector } from "react-redux";
-import { useListCampaignsQuery } from "../../api";
+import { api, useListCampaignsQuery } from "../../api";
 import {
     ActionButton,
     EmptyState,
@@ -10,6 +10,7 @@ import {
     SkeletonList,
 } from "../../components";
 import { usePullToRefresh } from "../../hooks/usePullToRefresh";
+import { useRefetch } from "../../hooks/useRefetch";
 import {
     campaignSelected,
     selectCampaigns,
@@ -25,7 +26,7 @@ const CampaignPickerScreen = ({ navigation }) => {
     const currentCampaign = useSelector(selectCurrentCampaign);
     const removalNotices = useSelector(selectRemovalNotices);
     const { error, isFetching, refetch } = useListCampaignsQuery();
-    const refreshProps = usePullToRefresh(refetch);
+    const refreshProps = usePullToRefresh(useRefetch(api.endpoints.listCampaigns));
 
     const openCampaign = (campaign) => {
         if (campaign === currentCampaign) {

@@ -1,9 +1,10 @@
-import { useListCampaignsQuery } from "../../api";
+import { api } from "../../api";
 import { IconCircle, ListRow, RowGroup, Screen, ScreenHeader } from "../../components";
 import { useCampaign } from "../../hooks/useCampaign";
 import { useLeaveCampaign } from "../../hooks/useLeaveCampaign";
 import { useMembers } from "../../hooks/useMembers";
 import { usePullToRefresh } from "../../hooks/usePullToRefresh";
+import { useRefetch } from "../../hooks/useRefetch";
 import { formatMemberCount } from "../../utils/members";
 import { formatTimeZone, getCountryName } from "../../utils/regions";
 import { formatQuantity } from "../../utils/text";
@@ -12,7 +13,7 @@ import CampaignCard from "./CampaignCard";
 const CampaignSettingsScreen = ({ navigation }) => {
     const { campaign, isManager } = useCampaign();
     const members = useMembers().data?.items;
-    const refreshProps = usePullToRefresh(useListCampaignsQuery().refetch);
+    const refreshProps = usePullToRefresh(useRefetch(api.endpoints.listCampaigns));
     const [leaveCampaign, isLeaving] = useLeaveCampaign();
 
     const openForm = () => navigation.navigate("CampaignForm", { campaignId: campaign.id });

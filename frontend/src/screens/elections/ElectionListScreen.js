@@ -1,5 +1,5 @@
 import { useDispatch } from "react-redux";
-import { useListCampaignsQuery } from "../../api";
+import { api } from "../../api";
 import {
     FloatingAction,
     IconCircle,
@@ -11,6 +11,7 @@ import {
 } from "../../components";
 import { useCampaign } from "../../hooks/useCampaign";
 import { usePullToRefresh } from "../../hooks/usePullToRefresh";
+import { useRefetch } from "../../hooks/useRefetch";
 import { electionSelected } from "../../store/campaigns/slice";
 import { formatLongDate } from "../../utils/dates";
 import { ELECTION_STATUS_OPTIONS, sortElections } from "../../utils/elections";
@@ -35,7 +36,7 @@ const ElectionRow = ({ election, onPress }) => {
 const ElectionListScreen = ({ navigation }) => {
     const dispatch = useDispatch();
     const { campaign, isManager, today } = useCampaign();
-    const refreshProps = usePullToRefresh(useListCampaignsQuery().refetch);
+    const refreshProps = usePullToRefresh(useRefetch(api.endpoints.listCampaigns));
     const hasElections = campaign.elections.length > 0;
 
     const openElection = (electionId) => {
