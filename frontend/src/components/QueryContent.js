@@ -1,11 +1,12 @@
 import ErrorState from "./ErrorState";
+import RefreshContext from "./RefreshContext";
 import SkeletonList from "./SkeletonList";
 
 /**
  * Selects the skeleton, error, empty state or content of a query. Data takes precedence over an
  * error, so old data stays visible when a refetch fails.
  * @param {object} props
- * @param {{ data?: *, error?: object, refetch: () => void }} props.query
+ * @param {{ data?: *, error?: object, refetch: () => void, listProps?: object }} props.query
  * @param {(data: *) => boolean} [props.isEmpty]
  * @param {(data: *) => React.ReactNode} props.children
  */
@@ -17,10 +18,14 @@ const QueryContent = ({
     emptyState = null,
     children,
 }) => {
-    const { data, error, refetch } = query;
+    const { data, error, refetch, listProps } = query;
 
     if (data !== undefined && data !== null) {
-        return isEmpty?.(data) ? emptyState : children(data);
+        return isEmpty?.(data) ? (
+            <RefreshContext value={listProps}>{emptyState}</RefreshContext>
+        ) : (
+            children(data)
+        );
     }
     if (error) {
         return <ErrorState title={errorTitle} error={error} onRetry={refetch} />;

@@ -10,10 +10,7 @@ const UpNextActions = ({ voter, task }) => {
     const navigation = useNavigation();
     const { user } = useCampaign();
     const isInPersonTask = Boolean(task) && !isPhoneTaskType(task.type);
-    // An entry with a taskId completes the voter, and a call must not complete a door.
-    const { isPhoneUsable, startCall, startText } = useVoterContact(voter, {
-        taskId: isInPersonTask ? undefined : task?.id,
-    });
+    const { isPhoneUsable, startCall, startText } = useVoterContact(voter);
     const requiresClaim = !canLogOutreach(voter, user.id);
 
     const renderLink = (label, screenName, params) => (
@@ -32,7 +29,7 @@ const UpNextActions = ({ voter, task }) => {
     if (!isPhoneUsable) {
         return requiresClaim
             ? renderLink("Open voter", "VoterDetail", { voterId: voter.id })
-            : renderLink("Log outreach", "LogOutreach", { voterId: voter.id, taskId: task?.id });
+            : renderLink("Log outreach", "LogOutreach", { voterId: voter.id });
     }
 
     const contactProps = { voter, requiresClaim, variant: "onHero" };

@@ -9,22 +9,25 @@ import {
     ScreenHeader,
 } from "../../components";
 import { useCampaign } from "../../hooks/useCampaign";
+import { useMyTasks } from "../../hooks/useMyTasks";
 import { useRequestForm } from "../../hooks/useRequestForm";
 import { useServices } from "../../hooks/useServices";
 import { useVoter } from "../../hooks/useVoter";
 import { enqueueOutreach } from "../../store/outreachQueue/thunks";
+import { findAttributedTask } from "../../utils/taskAttribution";
 import { formatAddress, formatVoterName } from "../../utils/voters";
 import ClosedElectionNotice from "../elections/ClosedElectionNotice";
 import OutreachFields from "./OutreachFields";
 
 const LogOutreachScreen = ({ navigation, route }) => {
-    const { voterId, taskId, method = null } = route.params;
+    const { voterId, method = null } = route.params;
     const dispatch = useDispatch();
     const { haptics } = useServices();
     const { isElectionClosed } = useCampaign();
     const scrollRef = useRef(null);
     // The conversation precedes the form, and a claim or task can end while the user types.
     const [occurredAt] = useState(() => new Date().toISOString());
+    const { data: myTasks = [] } = useMyTasks();
     const voterQuery = useVoter(voterId);
     const voter = voterQuery.data;
     const isEditable = Boolean(voter) && !isElectionClosed(voter.electionId);
@@ -39,6 +42,9 @@ const LogOutreachScreen = ({ navigation, route }) => {
             doNotContactReason: null,
         },
         onSubmit: async (values) => {
+            const taskId =
+                route.params.taskId ??
+                findAttributedTask(myTasks, { voter, method: values.method })?.id;
             await dispatch(enqueueOutreach([{ voter, taskId, occurredAt, ...values }]));
             haptics.signalSuccess();
             navigation.goBack();

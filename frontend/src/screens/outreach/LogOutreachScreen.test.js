@@ -1,12 +1,17 @@
 import { buildCampaign, buildElection, buildPage } from "@kinvass/dev/testing/builders";
 import { pressButton, pressControl, typeText } from "@kinvass/dev/testing/interactions";
 import { acceptOutreach, buildSavedVoter } from "@kinvass/dev/testing/outreach";
+import { buildTask, setTasks } from "@kinvass/dev/testing/tasks";
 import { createTestDevice } from "@kinvass/dev/testing/testDevice";
 import { screen } from "@testing-library/react-native";
 
-const openForm = async ({ params, campaign } = {}) => {
+const openForm = async ({ params, campaign, task } = {}) => {
     const device = createTestDevice({ campaign });
-    device.fakeApi.setResponse("getVoter", buildSavedVoter({ claimedBy: "user-1" }));
+    device.fakeApi.setResponse(
+        "getVoter",
+        buildSavedVoter({ claimedBy: "user-1", assignedTaskId: task?.id }),
+    );
+    setTasks(device.fakeApi, task ? [task] : []);
     device.fakeApi.setResponse("listOutreach", buildPage([]));
     acceptOutreach(device.fakeApi);
     await device.launchApp("VoterDetail", { voterId: "voter-1" });
@@ -94,3 +99,20 @@ test("is read-only in a closed election", async () => {
     expect(screen.getByText("This election is closed, so it's read-only.")).toBeOnTheScreen();
     expect(screen.queryByRole("button", { name: "Save" })).toBeNull();
 });
+
+test.each([
+    ["Door", "canvass", "task-1"],
+    ["Call", "canvass", undefined],
+    ["Call", "calls", "task-1"],
+    ["Door", "calls", undefined],
+])(
+    "a %s entry for a voter of a %s task has taskId=%p",
+    async (methodLabel, type, expectedTaskId) => {
+        const device = await openForm({ task: buildTask({ type }) });
+        await selectOptions(methodLabel, "No answer");
+
+        await pressButton("Save");
+
+        expect(device.fakeApi.getRequests("createOutreach")[0].body.taskId).toBe(expectedTaskId);
+    },
+);

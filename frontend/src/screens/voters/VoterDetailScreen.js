@@ -14,16 +14,16 @@ import VoterMainAction from "./VoterMainAction";
 import VoterMenu from "./VoterMenu";
 
 const VoterDetailScreen = ({ route }) => {
+    const { voterId, taskId } = route.params;
     const dispatch = useDispatch();
     const { user, isElectionClosed } = useCampaign();
-    const query = useVoter(route.params.voterId);
+    const query = useVoter(voterId);
     const refreshProps = usePullToRefresh(() => {
         dispatch(api.util.invalidateTags(["outreach"]));
         return query.refetch();
     });
 
     const voter = query.data;
-    const taskId = route.params.taskId ?? voter?.assignedTaskId ?? undefined;
     const hasMainAction =
         voter &&
         !isElectionClosed(voter.electionId) &&

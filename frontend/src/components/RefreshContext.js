@@ -1,0 +1,6 @@
+import { createContext } from "react";
+
+/** The `{ isRefreshing, onRefresh }` of the list that an EmptyState replaces. */
+const RefreshContext = createContext(undefined);
+
+export default RefreshContext;
