@@ -9,6 +9,7 @@ from kinvass.elections.models import ElectionStatus
 from kinvass.exports import csv_stream
 from tests.support.builders import Team
 from tests.support.imports import import_lines, list_stored_voters, upload_file
+from tests.support.matches import add_match
 
 EXPORT_URLS = ["/voters/export", "/outreach/export"]
 IMPORT_HEADER = (
@@ -152,3 +153,14 @@ def test_closed_election_can_be_exported(team, url):
 @pytest.mark.parametrize("url", EXPORT_URLS)
 def test_volunteer_cannot_export(team, url):
     assert request_export(team, url, actor=team.volunteer).status_code == 403
+
+
+@pytest.mark.parametrize("url", EXPORT_URLS)
+def test_contact_match_does_not_change_the_export(team, url):
+    voter = team.add_voter()
+    team.add_outreach(voter)
+    expected_rows = read_export(team, url)
+
+    add_match(team, voter)
+
+    assert read_export(team, url) == expected_rows

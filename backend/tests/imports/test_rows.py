@@ -189,3 +189,10 @@ def test_number_format_is_removed_only_from_a_column_of_whole_numbers(team, othe
     import_lines(team, "lastName,precinct", "Abbott,12.0", f"Baines,{other_cell}")
 
     assert [voter.precinct for voter in list_stored_voters(team)] == expected
+
+
+def test_unmapped_column_is_not_stored(team):
+    import_lines(team, "lastName,party", "Abbott,Whig", columnMapping={"lastName": [0]})
+
+    [voter] = list_stored_voters(team)
+    assert "whig" not in str(vars(voter)).lower()
