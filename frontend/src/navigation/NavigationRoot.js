@@ -13,15 +13,18 @@ const NavigationScope = ({ userId, campaignId }) => {
     const theme = useTheme();
     const navigationTheme = useMemo(() => getNavigationTheme(theme), [theme]);
     const navigationRef = useNavigationContainerRef();
-    const [isReady, setIsReady] = useState(false);
-    usePendingDestination({ navigationRef, isReady, userId, campaignId });
+    const [stackDepth, setStackDepth] = useState(0);
+    usePendingDestination({ navigationRef, stackDepth, userId, campaignId });
+
+    const updateStackDepth = () => setStackDepth(navigationRef.getRootState().routes.length);
 
     return (
         <NavigationContainer
             ref={navigationRef}
             theme={navigationTheme}
             documentTitle={{ enabled: false }}
-            onReady={() => setIsReady(true)}
+            onReady={updateStackDepth}
+            onStateChange={updateStackDepth}
         >
             <ConfirmationProvider>
                 <RootStack isSignedIn={Boolean(userId)} hasCampaign={Boolean(campaignId)} />

@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { memo } from "react";
 import { AUTH_ROUTES } from "../screens/auth/routes";
 import { CAMPAIGNS_ROUTES } from "../screens/campaigns/routes";
 import { DASHBOARD_ROUTES } from "../screens/dashboard/routes";
@@ -50,4 +51,4 @@ const RootStack = ({ isSignedIn, hasCampaign }) => (
     </Stack.Navigator>
 );
 
-export default RootStack;
+export default memo(RootStack);
