@@ -12,7 +12,7 @@ export const ConfirmationProvider = ({ children }) => {
         [],
     );
 
-    const resolveRequest = (isConfirmed) => {
+    const closeDialog = (isConfirmed) => {
         setRequest(null);
         request.resolve(isConfirmed);
     };
@@ -23,8 +23,8 @@ export const ConfirmationProvider = ({ children }) => {
             <ConfirmDialog
                 {...request?.dialogProps}
                 isVisible={request !== null}
-                onConfirm={() => resolveRequest(true)}
-                onDismiss={() => resolveRequest(false)}
+                onConfirm={() => closeDialog(true)}
+                onDismiss={() => closeDialog(false)}
             />
         </ConfirmationContext>
     );
