@@ -9,13 +9,14 @@ from pydantic import Field, TypeAdapter
 from pydantic_core import from_json, to_json
 from sqlalchemy import Select, func, select, tuple_
 from sqlalchemy.orm import InstrumentedAttribute, Session
+from sqlalchemy.sql.elements import KeyedColumnElement
 
 from kinvass.errors import InvalidInputError
 from kinvass.schema_base import RequestModel, ResponseModel
 
 Item = TypeVar("Item")
 Int32 = Annotated[int, Field(ge=-(2**31), lt=2**31)]
-SortColumns = Sequence[InstrumentedAttribute[Any]]
+SortColumns = Sequence[InstrumentedAttribute[Any] | KeyedColumnElement[Any]]
 
 
 class PageQuery(RequestModel):

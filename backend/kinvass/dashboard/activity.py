@@ -1,11 +1,9 @@
 """A campaign's outreach in the last 7 days, by day and by member."""
 
-from collections import Counter
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import func, select
-from sqlalchemy.dialects.postgresql import array
+from sqlalchemy import Select, func, select
 from sqlalchemy.orm import Session
 
 from kinvass.accounts.models import User
@@ -22,41 +20,46 @@ def get_recent_activity(session: Session, *, campaign: Campaign) -> RecentActivi
     today = get_today(campaign.time_zone)
     days = [today - timedelta(days=offset) for offset in reversed(range(ACTIVITY_DAY_COUNT))]
     day_starts = [get_day_start(day, campaign.time_zone) for day in days]
-    # width_bucket returns the one-based index of the last day start at or before `occurred_at`.
-    day_number = func.width_bucket(Outreach.occurred_at, array(day_starts)).label("day_number")
-    rows = session.execute(
-        select(day_number, Outreach.user_id, func.count().label("outreach_count"))
-        .where(
-            Outreach.campaign_id == campaign.id,
-            Outreach.occurred_at >= day_starts[0],
-            Outreach.voided_at.is_(None),
-        )
-        .group_by(day_number, Outreach.user_id)
+    # Counting seven ranges of the index is much faster than grouping the entries by day.
+    day_ends = [get_day_start(day + timedelta(days=1), campaign.time_zone) for day in days]
+    day_counts = [
+        _select_entry_count(campaign.id, start).where(Outreach.occurred_at < end).scalar_subquery()
+        for start, end in zip(day_starts, day_ends, strict=True)
+    ]
+    counts = session.execute(select(*day_counts)).one()
+    return RecentActivity(
+        days=[
+            DailyOutreach(day=day, outreach_count=count)
+            for day, count in zip(days, counts, strict=True)
+        ],
+        leaderboard=_build_leaderboard(session, campaign.id, day_starts[0]),
     )
 
-    count_by_day = dict.fromkeys(days, 0)
-    count_by_user_id: Counter[UUID] = Counter()
-    for row in rows:
-        count_by_day[days[row.day_number - 1]] += row.outreach_count
-        count_by_user_id[row.user_id] += row.outreach_count
 
-    return RecentActivity(
-        days=[DailyOutreach(day=day, outreach_count=count) for day, count in count_by_day.items()],
-        leaderboard=_build_leaderboard(session, campaign.id, count_by_user_id),
+def _select_entry_count(campaign_id: UUID, since: datetime) -> Select[int]:
+    return select(func.count().label("outreach_count")).where(
+        Outreach.campaign_id == campaign_id,
+        Outreach.occurred_at >= since,
+        Outreach.voided_at.is_(None),
     )
 
 
 def _build_leaderboard(
-    session: Session, campaign_id: UUID, count_by_user_id: Counter[UUID]
+    session: Session, campaign_id: UUID, since: datetime
 ) -> list[LeaderboardRow]:
-    members = session.execute(
-        select(User.id, User.display_name)
-        .join(Membership)
-        .where(Membership.campaign_id == campaign_id, Membership.status == MembershipStatus.ACTIVE)
+    counts = (
+        _select_entry_count(campaign_id, since)
+        .add_columns(Outreach.user_id)
+        .group_by(Outreach.user_id)
+        .cte()
+        .prefix_with("MATERIALIZED")
     )
-    rows = [
-        LeaderboardRow(user_id=user_id, display_name=name, outreach_count=count_by_user_id[user_id])
-        for user_id, name in members
-        if user_id in count_by_user_id
-    ]
-    return sorted(rows, key=lambda row: (-row.outreach_count, row.display_name))[:LEADERBOARD_SIZE]
+    rows = session.execute(
+        select(counts, User.display_name)
+        .join_from(counts, User, User.id == counts.c.user_id)
+        .join(Membership, Membership.user_id == User.id)
+        .where(Membership.campaign_id == campaign_id, Membership.status == MembershipStatus.ACTIVE)
+        .order_by(counts.c.outreach_count.desc(), User.display_name)
+        .limit(LEADERBOARD_SIZE)
+    )
+    return [LeaderboardRow.model_validate(row) for row in rows]

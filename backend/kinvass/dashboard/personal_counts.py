@@ -2,9 +2,8 @@
 
 from collections.abc import Sequence
 from datetime import timedelta
-from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import Uuid, bindparam, func, select
 from sqlalchemy.orm import Session
 
 from kinvass.access import CampaignAccess
@@ -12,52 +11,58 @@ from kinvass.clock import get_day_start, get_today
 from kinvass.dashboard.schemas import PersonalCounts
 from kinvass.elections.models import Election, ElectionStatus
 from kinvass.matches.models import ContactMatch, MatchStatus
-from kinvass.matches.queries import select_matches
+from kinvass.matches.queries import IS_MATCH_LISTED
 from kinvass.outreach.models import Outreach
-from kinvass.pagination import count_rows
 from kinvass.tasks.models import Task, TaskAssignment
 from kinvass.tasks.queries import IS_ASSIGNMENT_UNFINISHED
 from kinvass.voters.models import Voter
+
+USER_ID = bindparam("user_id", type_=Uuid())
+CAMPAIGN_ID = bindparam("campaign_id", type_=Uuid())
+SELECT_OPEN_TASK_COUNT = (
+    select(func.count())
+    .join_from(Task, TaskAssignment)
+    .join(Election, Election.id == Task.election_id)
+    .where(Task.campaign_id == CAMPAIGN_ID, Election.status != ElectionStatus.CLOSED)
+    .where(TaskAssignment.user_id == USER_ID, IS_ASSIGNMENT_UNFINISHED)
+)
+SELECT_WEEK_OUTREACH_COUNT = select(func.count()).where(
+    Outreach.campaign_id == CAMPAIGN_ID,
+    Outreach.user_id == USER_ID,
+    Outreach.occurred_at >= bindparam("week_start"),
+    Outreach.voided_at.is_(None),
+)
+SELECT_CLAIM_COUNTS = (
+    select(Voter.election_id, func.count())
+    .where(Voter.campaign_id == CAMPAIGN_ID, Voter.claimed_by == USER_ID)
+    .group_by(Voter.election_id)
+)
+SELECT_SUGGESTED_MATCH_COUNTS = (
+    select(Voter.election_id, func.count())
+    .join_from(ContactMatch, Voter)
+    .where(ContactMatch.campaign_id == CAMPAIGN_ID, ContactMatch.user_id == USER_ID)
+    .where(ContactMatch.status == MatchStatus.SUGGESTED, IS_MATCH_LISTED)
+    .group_by(Voter.election_id)
+)
 
 
 def get_personal_counts(
     session: Session, *, access: CampaignAccess, elections: Sequence[Election]
 ) -> PersonalCounts:
-    campaign, user_id = access.campaign, access.user_id
-    today = get_today(campaign.time_zone)
+    today = get_today(access.campaign.time_zone)
     week_start_date = today - timedelta(days=today.weekday())
-
-    open_tasks = (
-        select(Task.id)
-        .join(TaskAssignment)
-        .join(Election, Election.id == Task.election_id)
-        .where(Task.campaign_id == campaign.id, Election.status != ElectionStatus.CLOSED)
-        .where(TaskAssignment.user_id == user_id, IS_ASSIGNMENT_UNFINISHED)
-    )
-    week_outreach = select(Outreach.occurred_at).where(
-        Outreach.campaign_id == campaign.id,
-        Outreach.user_id == user_id,
-        Outreach.occurred_at >= get_day_start(week_start_date, campaign.time_zone),
-        Outreach.voided_at.is_(None),
-    )
-    claim_counts = (
-        select(Voter.election_id, func.count())
-        .where(Voter.campaign_id == campaign.id, Voter.claimed_by == user_id)
-        .group_by(Voter.election_id)
-    )
-
+    parameters = {
+        "user_id": access.user_id,
+        "campaign_id": access.campaign.id,
+        "week_start": get_day_start(week_start_date, access.campaign.time_zone),
+    }
+    match_counts = dict(session.execute(SELECT_SUGGESTED_MATCH_COUNTS, parameters).all())
     return PersonalCounts(
-        open_task_count=count_rows(session, open_tasks),
-        claim_count_by_election_id=dict(session.execute(claim_counts).all()),
+        open_task_count=session.scalars(SELECT_OPEN_TASK_COUNT, parameters).one(),
+        claim_count_by_election_id=dict(session.execute(SELECT_CLAIM_COUNTS, parameters).all()),
         suggested_match_count_by_election_id={
-            election.id: _count_suggested_matches(session, user_id, election.id)
-            for election in elections
+            election.id: match_counts.get(election.id, 0) for election in elections
         },
         week_start_date=week_start_date,
-        week_outreach_count=count_rows(session, week_outreach),
+        week_outreach_count=session.scalars(SELECT_WEEK_OUTREACH_COUNT, parameters).one(),
     )
-
-
-def _count_suggested_matches(session: Session, user_id: UUID, election_id: UUID) -> int:
-    matches = select_matches(user_id=user_id, election_id=election_id)
-    return count_rows(session, matches.where(ContactMatch.status == MatchStatus.SUGGESTED))

@@ -1,9 +1,8 @@
-"""What a phone saves with each voter. Every statement takes `user_id` and `voter_ids`."""
+"""What a phone saves with each voter."""
 
-from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import Session
 
@@ -13,10 +12,11 @@ from kinvass.outreach.schemas import OutreachSummary
 from kinvass.tasks.models import TaskVoter
 from kinvass.tasks.progress import IS_VOTER_COMPLETED
 from kinvass.voters.models import Voter
-from kinvass.working_set.queries import SELECT_MATCHES, SELECT_TASK_VOTERS, SOURCES
+from kinvass.working_set.queries import SELECT_MATCHES, SELECT_TASK_VOTERS
 from kinvass.working_set.schemas import TaskSlot, WorkingSetVoter
 
 ANY_VOTER_ID = any_(bindparam("voter_ids", type_=ARRAY(Uuid)))
+SELECT_VOTERS = select(Voter).where(Voter.id == ANY_VOTER_ID).order_by(Voter.id)
 SELECT_LATEST_ENTRIES = (
     select(Outreach)
     .ext(distinct_on(Outreach.voter_id))
@@ -33,27 +33,23 @@ SELECT_TASK_SLOTS = SELECT_TASK_VOTERS.add_columns(
     TaskVoter.street_side,
     IS_VOTER_COMPLETED.label("is_completed"),
 ).where(TaskVoter.voter_id == ANY_VOTER_ID)
-SELECT_STORAGE_RANKS = (
-    select(SOURCES.c.voter_id, func.min(SOURCES.c.rank).label("rank"))
-    .where(SOURCES.c.voter_id == ANY_VOTER_ID)
-    .group_by(SOURCES.c.voter_id)
-)
 
 
 def build_items(
-    session: Session, *, user_id: UUID, voters: Sequence[Voter]
+    session: Session, *, user_id: UUID, ranks_by_voter_id: dict[UUID, int]
 ) -> list[WorkingSetVoter]:
+    voters = session.scalars(SELECT_VOTERS, {"voter_ids": list(ranks_by_voter_id)}).all()
     items = {voter.id: WorkingSetVoter.model_validate(voter) for voter in voters}
-    parameters = {"user_id": user_id, "voter_ids": list(items)}
     for voter in voters:
+        items[voter.id].storage_rank = ranks_by_voter_id[voter.id]
         if voter.follow_up_user_id != user_id:
             items[voter.id].follow_up_date = None
+
+    parameters = {"user_id": user_id, "voter_ids": list(items)}
     for entry in session.scalars(SELECT_LATEST_ENTRIES, parameters):
         items[entry.voter_id].latest_entry = OutreachSummary.model_validate(entry)
     for match in session.execute(SELECT_MATCH_STATUSES, parameters):
         items[match.voter_id].match_status = match.status
     for slot in session.execute(SELECT_TASK_SLOTS, parameters):
         items[slot.voter_id].task_slots.append(TaskSlot.model_validate(slot._asdict()))
-    for source in session.execute(SELECT_STORAGE_RANKS, parameters):
-        items[source.voter_id].storage_rank = source.rank
     return list(items.values())

@@ -115,4 +115,5 @@ def select_version() -> Select[str]:
     )
     delimiter = aggregate_order_by(literal("\n"), SOURCES.c.rank, SOURCES.c.voter_id)
     set_text = func.coalesce(func.string_agg(voter_text, delimiter), "")
-    return select(func.md5(set_text)).join_from(SOURCES, Voter, Voter.id == SOURCES.c.voter_id)
+    # The outer join fixes the join order, so that SOURCES is built once.
+    return select(func.md5(set_text)).outerjoin_from(SOURCES, Voter, Voter.id == SOURCES.c.voter_id)

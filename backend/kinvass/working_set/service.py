@@ -1,15 +1,21 @@
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
-from sqlalchemy.orm import Session
+from sqlalchemy import func, select
+from sqlalchemy.orm import Bundle, Session
 
 from kinvass.pagination import fetch_page
-from kinvass.voters.models import Voter
 from kinvass.working_set.items import build_items
 from kinvass.working_set.queries import SELECT_OMITTED_VOTER_COUNT, SOURCES, select_version
 from kinvass.working_set.schemas import WorkingSetPage, WorkingSetQuery
 
-SELECT_VOTERS = select(Voter).where(Voter.id.in_(select(SOURCES.c.voter_id)))
+# Paging these IDs needs no join. With poor statistics, a join can rebuild SOURCES for every voter.
+RANKED_VOTERS = (
+    select(SOURCES.c.voter_id, func.min(SOURCES.c.rank).label("rank"))
+    .group_by(SOURCES.c.voter_id)
+    .subquery()
+)
+SELECT_RANKED_VOTERS = select(Bundle[Any]("ranked_voter", *RANKED_VOTERS.c))
 
 
 def get_working_set(session: Session, *, user_id: UUID, query: WorkingSetQuery) -> WorkingSetPage:
@@ -30,12 +36,12 @@ def get_working_set(session: Session, *, user_id: UUID, query: WorkingSetQuery) 
 
 
 def _fetch_voter_page(session: Session, user_id: UUID, query: WorkingSetQuery) -> WorkingSetPage:
-    statement = SELECT_VOTERS.params(user_id=user_id)
+    statement = SELECT_RANKED_VOTERS.params(user_id=user_id)
     if query.voter_id:
-        statement = statement.where(Voter.id.in_(query.voter_id))
-    page = fetch_page(session, statement, sort_columns=[Voter.id], query=query)
+        statement = statement.where(RANKED_VOTERS.c.voter_id.in_(query.voter_id))
+    page = fetch_page(session, statement, sort_columns=[RANKED_VOTERS.c.voter_id], query=query)
     return WorkingSetPage(
-        items=build_items(session, user_id=user_id, voters=page.items),
+        items=build_items(session, user_id=user_id, ranks_by_voter_id=dict(page.items)),
         next_cursor=page.next_cursor,
         total_count=page.total_count,
     )

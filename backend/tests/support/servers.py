@@ -42,6 +42,8 @@ def run_server_process(settings, *, port=None, log_file=subprocess.DEVNULL):
         "RATE_LIMIT_STORAGE_URL": settings.rate_limit_storage_url,
     }
     arguments = ["kinvass.main:create_app", "--factory", "--port", str(port), *UVICORN_OPTIONS]
+    if log_file == subprocess.DEVNULL:
+        arguments.append("--no-access-log")
     with subprocess.Popen(
         [sys.executable, "-m", "uvicorn", *arguments],
         env=environment,
