@@ -7,7 +7,7 @@ from pydantic import AwareDatetime, Field
 from kinvass.outreach.models import OutreachMethod
 from kinvass.pagination import Page, PageQuery
 from kinvass.restrictions.models import DoNotContactReason
-from kinvass.schema_base import CalendarDate, RequestModel, ResponseModel
+from kinvass.schema_base import CalendarDate, ClientId, RequestModel, ResponseModel
 from kinvass.voters.models import OutreachResult
 
 # The range admits a device whose clock was reset to the epoch.
@@ -17,7 +17,7 @@ DeviceTime = Annotated[
 
 
 class OutreachRequest(RequestModel):
-    client_id: str = Field(min_length=1, max_length=64, description="The idempotency key.")
+    client_id: ClientId
     voter_id: UUID
     task_id: UUID | None = None
     method: OutreachMethod

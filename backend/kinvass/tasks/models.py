@@ -44,8 +44,10 @@ UNFINISHED_TASK_STATUSES = (TaskStatus.OPEN, TaskStatus.IN_PROGRESS)
 
 class Task(Base):
     __tablename__ = "tasks"
+    __table_args__ = (UniqueConstraint("client_id", "election_id"),)
 
     id: Mapped[PrimaryKey]
+    client_id: Mapped[str | None]
     campaign_id: Mapped[UUID] = mapped_column(
         ForeignKey(Campaign.id, ondelete="CASCADE"), index=True
     )

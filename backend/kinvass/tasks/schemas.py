@@ -6,7 +6,7 @@ from uuid import UUID
 from pydantic import Field, StringConstraints, ValidationInfo, field_validator
 
 from kinvass.pagination import Page, PageQuery
-from kinvass.schema_base import CalendarDate, Name, RequestModel, ResponseModel
+from kinvass.schema_base import CalendarDate, ClientId, Name, RequestModel, ResponseModel
 from kinvass.tasks.models import AssignmentStatus, TaskStatus, TaskType
 from kinvass.voters.models import OutreachResult
 from kinvass.voters.schemas import VoterFilter, VoterSummary
@@ -60,6 +60,9 @@ class TaskUpdateRequest(TaskVoterSelection):
 
 
 class TaskCreateRequest(TaskUpdateRequest):
+    """A repeated clientId updates the task that its first request created."""
+
+    client_id: ClientId | None = None
     election_id: UUID
 
 

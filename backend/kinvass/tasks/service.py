@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from kinvass.access import ElectionAccess, lock_bulk_access
@@ -23,7 +24,14 @@ from kinvass.tasks.voter_selection import resolve_voter_ids
 
 def create_task(session: Session, *, user_id: UUID, body: TaskCreateRequest) -> TaskResponse:
     access = lock_bulk_access(session, user_id=user_id, election_id=body.election_id)
+    replayed_task_id = body.client_id and session.scalar(
+        select(Task.id).filter_by(client_id=body.client_id, election_id=body.election_id)
+    )
+    if replayed_task_id:
+        return update_task(session, user_id=user_id, task_id=replayed_task_id, body=body)
+
     task = Task(
+        client_id=body.client_id,
         campaign_id=access.campaign.id,
         election_id=access.election.id,
         title=body.title,

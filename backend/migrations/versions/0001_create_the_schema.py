@@ -206,6 +206,7 @@ def upgrade() -> None:
     op.create_table(
         "tasks",
         sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Text(), nullable=True),
         sa.Column("campaign_id", sa.Uuid(), nullable=False),
         sa.Column("election_id", sa.Uuid(), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
@@ -253,6 +254,9 @@ def upgrade() -> None:
             ["election_id"], ["elections.id"], name=op.f("fk_tasks_election_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_tasks")),
+        sa.UniqueConstraint(
+            "client_id", "election_id", name=op.f("uq_tasks_client_id_election_id")
+        ),
     )
     op.create_index(op.f("ix_tasks_campaign_id"), "tasks", ["campaign_id"], unique=False)
     op.create_index(op.f("ix_tasks_election_id"), "tasks", ["election_id"], unique=False)

@@ -219,3 +219,11 @@ def test_unsplit_task_gives_every_assignee_the_whole_list(team):
     task = create_task(team, assignees=assignees, voters=team.add_voters(4), isSplit=False)
 
     assert [len(list_voters(assignee, task)) for assignee in assignees] == [4, 4]
+
+
+def test_repeated_client_id_updates_the_first_task(team):
+    first_task = create_task(team, assignees=[team.volunteer], clientId="form-1")
+
+    second_task = create_task(team, assignees=[team.volunteer], clientId="form-1", title="Knock")
+
+    assert (second_task["id"], second_task["title"]) == (first_task["id"], "Knock")

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { useController } from "react-hook-form";
 import { useCreateTaskMutation, useUpdateTaskMutation } from "../../api";
 import { getFieldRules, getMaxLength } from "../../api/fieldRules";
@@ -15,6 +16,7 @@ import {
 } from "../../components";
 import { useCampaign } from "../../hooks/useCampaign";
 import { useRequestForm } from "../../hooks/useRequestForm";
+import { useServices } from "../../hooks/useServices";
 import { TASK_TYPE_OPTIONS } from "../../utils/tasks";
 import { showSuccessToast } from "../../utils/toasts";
 import ClosedElectionNotice from "../elections/ClosedElectionNotice";
@@ -42,6 +44,9 @@ const TaskForm = ({ task, voterFilter }) => {
     const navigation = useNavigation();
     const { election, today, isElectionClosed } = useCampaign();
     const electionId = task?.electionId ?? election.id;
+    const { crypto } = useServices();
+    // The key prevents a second task when a request is repeated after a lost response.
+    const [clientId] = useState(() => crypto.createUuid());
     const [createTask] = useCreateTaskMutation();
     const [updateTask] = useUpdateTaskMutation();
 
@@ -51,7 +56,9 @@ const TaskForm = ({ task, voterFilter }) => {
             if (task) {
                 await updateTask({ taskId: task.id, taskUpdateRequest: values }).unwrap();
             } else {
-                await createTask({ taskCreateRequest: { ...values, electionId } }).unwrap();
+                await createTask({
+                    taskCreateRequest: { ...values, electionId, clientId },
+                }).unwrap();
             }
             showSuccessToast(task ? "Task saved" : "Task created");
             navigation.goBack();

@@ -126,3 +126,15 @@ test("closing with changes asks before discarding them", async () => {
 
     expect(screen.getByText("Discard changes?")).toBeOnTheScreen();
 });
+
+test("Retry after a timeout repeats the clientId", async () => {
+    const device = await openForm();
+    device.fakeApi.setTimeoutError("createTask");
+    await typeText("Title", "Knock Alder Street");
+    await pressButton("Create task");
+
+    await pressButton("Retry");
+
+    const clientIds = device.fakeApi.getRequests("createTask").map(({ body }) => body.clientId);
+    expect(clientIds).toEqual([expect.any(String), clientIds[0]]);
+});
