@@ -18,4 +18,9 @@ const createProject = (platform) => ({
     ],
 });
 
-module.exports = { projects: ["ios", "android"].map(createProject), testTimeout: 60_000 };
+module.exports = {
+    projects: ["ios", "android"].map(createProject),
+    testTimeout: 60_000,
+    // Each test file loads the whole app, and Node retains that memory until the worker exits.
+    workerIdleMemoryLimit: "1GB",
+};
