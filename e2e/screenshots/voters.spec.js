@@ -176,3 +176,11 @@ test("voters of a closed election", async ({ openApp, team }) => {
     await captureScreen(page, "voters-list-read-only");
     await captureDetail(page, "Grace Abbott", "voters-detail-read-only");
 });
+
+test("empty wrong number list", async ({ openApp, team }) => {
+    await team.importVoters([{ lastName: "Ruiz" }]);
+    const page = await openApp({ account: team.manager, campaign: team.campaign });
+    await openTab(page, "Voters");
+    await selectMenuItem(page, "Review wrong numbers");
+    await captureScreen(page, "voters-wrong-numbers-empty");
+});
