@@ -1,6 +1,5 @@
 """Conversion of an uploaded file to CSV records."""
 
-import codecs
 import csv
 import re
 from collections.abc import Iterator
@@ -12,19 +11,10 @@ from charset_normalizer import from_bytes
 
 from kinvass.errors import InvalidInputError
 
-CHUNK_SIZE = 256 * 1024
+ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 # Below csv.field_size_limit(). It bounds the memory that one record can take.
 MAX_RECORD_LENGTH = 100_000
 NUL_IN_FIRST_LINE = re.compile(r"[^\r\n\0]*+\0")
-NON_ASCII_RUN = re.compile(rb"[\x80-\xff]+")
-OTHER_ENCODING_SEQUENCE = re.compile(
-    rb"""
-    [\xc3-\xc5][\x80-\xbf] | \xe2\x80 | \xef\xbb\xbf  # UTF-8
-    | [a-z][\x87\x8a\x8e\x9f] | [a-z][\x96\x97][a-z]  # Mac Roman
-    | [a-z][\x82\x84\xa1\xa2\xa4]  # MS-DOS code pages 437 and 850
-    """,
-    re.VERBOSE,
-)
 FILE_KINDS_BY_SIGNATURE = {
     b"PK\x03\x04": "a workbook or a ZIP file",
     b"\xd0\xcf\x11\xe0": "an Excel workbook",
@@ -39,10 +29,18 @@ class InvalidFileError(InvalidInputError):
 
 
 def open_text_file(file: BinaryIO) -> TextIO:
-    """Decode `file` as it is read. As one string, it could take four times its size in memory."""
-    encoding = _detect_encoding(file)
+    """Return `file` as a text stream. Refuse a binary file with a message that names its kind."""
+    content = file.read()
+    for signature, file_kind in FILE_KINDS_BY_SIGNATURE.items():
+        if content.startswith(signature):
+            raise InvalidFileError(f"This is {file_kind}, not a CSV file. {SAVE_AS_CSV_ADVICE}")
+
+    match = from_bytes(content, cp_isolation=ENCODINGS).best()
+    if match is None or NUL_IN_FIRST_LINE.match(str(match)):
+        raise InvalidFileError(f"This file isn't text that Kinvass can read. {SAVE_AS_CSV_ADVICE}")
     file.seek(0)
-    return TextIOWrapper(file, encoding, newline="")
+    # Unlike utf_8, utf_8_sig removes a byte order mark.
+    return TextIOWrapper(file, match.encoding.replace("utf_8", "utf_8_sig"), newline="")
 
 
 def parse_records(text_file: TextIO, delimiter: str) -> Iterator[list[str]]:
@@ -69,46 +67,6 @@ def parse_records(text_file: TextIO, delimiter: str) -> Iterator[list[str]]:
             return
         except csv.Error:
             yield _parse_line_with_stray_quotes(record_text, delimiter, row_number)
-
-
-def _detect_encoding(file: BinaryIO) -> str:
-    head = file.read(CHUNK_SIZE)
-    for signature, file_kind in FILE_KINDS_BY_SIGNATURE.items():
-        if head.startswith(signature):
-            raise InvalidFileError(f"This is {file_kind}, not a CSV file. {SAVE_AS_CSV_ADVICE}")
-
-    is_utf_16 = head.startswith((codecs.BOM_UTF16_LE, codecs.BOM_UTF16_BE))
-    unicode_encoding = "utf_16" if is_utf_16 else "utf_8_sig"
-    if not NUL_IN_FIRST_LINE.match(head.decode(unicode_encoding, errors="replace")):
-        if _is_decodable(file, unicode_encoding):
-            return unicode_encoding
-        if not is_utf_16 and _is_windows_1252(file):
-            return "cp1252"
-    raise InvalidFileError(f"This file isn't text that Kinvass can read. {SAVE_AS_CSV_ADVICE}")
-
-
-def _is_windows_1252(file: BinaryIO) -> bool:
-    """Nearly any bytes decode as Windows-1252, so the decoded text must also be plausible."""
-    sample = next(chunk for chunk in _read_chunks(file) if not chunk.isascii())
-    if len(OTHER_ENCODING_SEQUENCE.findall(sample)) >= len(NON_ASCII_RUN.findall(sample)) / 2:
-        return False
-    is_plausible = from_bytes(sample, cp_isolation=["cp1252"]).best() is not None
-    return is_plausible and _is_decodable(file, "cp1252")
-
-
-def _is_decodable(file: BinaryIO, encoding: str) -> bool:
-    try:
-        for _ in codecs.iterdecode(_read_chunks(file), encoding):
-            pass
-    except UnicodeDecodeError:
-        return False
-    return True
-
-
-def _read_chunks(file: BinaryIO) -> Iterator[bytes]:
-    file.seek(0)
-    while chunk := file.read(CHUNK_SIZE):
-        yield chunk
 
 
 def _parse_line_with_stray_quotes(record_text: str, delimiter: str, row_number: int) -> list[str]:
