@@ -42,6 +42,10 @@ export const getEntryTone = ({ result, supportLevel }) =>
 const isAfterLastContact = (entry, voter) =>
     !voter.lastContactAt || Date.parse(entry.occurredAt) > Date.parse(voter.lastContactAt);
 
+/** Whether the figures of `voter` include the synced `entry` and the entries that preceded it. */
+export const isEntryCounted = (entry, voter) =>
+    entry.contactNumber <= voter.contactCount && !isAfterLastContact(entry, voter);
+
 const getPhoneRestriction = (entry, voter) => {
     if (voter.phoneE164 && entry.doNotContactReason === "asked") {
         return "opted_out";

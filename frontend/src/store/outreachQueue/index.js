@@ -1,7 +1,7 @@
 import { isAnyOf } from "@reduxjs/toolkit";
 import { appForegrounded, connectionRestored, selectIsInBackground } from "../device/slice";
 import { selectUserId, sessionStarted } from "../session/slice";
-import { registerRefetchListeners } from "./refetch";
+import { registerRefetchListener } from "./refetch";
 import {
     selectFailedAttemptCount,
     selectIsQueueLoaded,
@@ -10,6 +10,7 @@ import {
 import { loadOutreachQueue } from "./sender";
 import { entriesQueued, entryRetried, holdEnded, outreachQueueSlice } from "./slice";
 import { flushOutreachQueue } from "./thunks";
+import { registerVoidListeners } from "./voidedEntries";
 
 // The delay keeps the request out of the frame that responds to a tap.
 const SEND_DELAY_MS = 50;
@@ -57,7 +58,8 @@ const registerListeners = (startListening) => {
         effect: sendWithBackoff,
     });
     startListening({ actionCreator: entriesQueued, effect: endHoldAfterTimeout });
-    registerRefetchListeners(startListening);
+    registerRefetchListener(startListening);
+    registerVoidListeners(startListening);
 };
 
 export const outreachQueueFeature = { slices: [outreachQueueSlice], registerListeners };

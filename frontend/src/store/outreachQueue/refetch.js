@@ -43,16 +43,5 @@ const refetchAfterSync = async (action, listenerApi) => {
     dispatch(entriesRemoved(syncedEntries));
 };
 
-/** A void lowers the voter's figures, which a synced entry of that voter would raise again. */
-const removeSyncedEntriesOfVoter = ({ payload: { voterId } }, { dispatch, getState }) => {
-    const entries = selectSyncedEntries(getState()).filter((entry) => entry.voterId === voterId);
-    dispatch(entriesRemoved(entries));
-};
-
-export const registerRefetchListeners = (startListening) => {
+export const registerRefetchListener = (startListening) =>
     startListening({ actionCreator: entrySynced, effect: refetchAfterSync });
-    startListening({
-        matcher: api.endpoints.voidOutreach.matchFulfilled,
-        effect: removeSyncedEntriesOfVoter,
-    });
-};

@@ -2,7 +2,14 @@ import { sendSessionRequest } from "../../api/baseApi";
 import { selectUserId } from "../session/slice";
 import { createSingleFlightThunk } from "../singleFlight";
 import { selectIsQueueLoaded, selectNextSendableEntry } from "./selectors";
-import { attemptFailed, entryRefused, entrySynced, queueLoaded, queueLoadFailed } from "./slice";
+import {
+    attemptFailed,
+    entriesRemoved,
+    entryRefused,
+    entrySynced,
+    queueLoaded,
+    queueLoadFailed,
+} from "./slice";
 import { deleteStoredEntries, readStoredQueue, writeStoredEntries } from "./storage";
 
 const TRANSIENT_CLIENT_STATUSES = [401, 408, 429];
@@ -50,7 +57,9 @@ const sendEntry = (entry) => async (dispatch, getState, services) => {
     );
 
     if (data?.clientId === entry.clientId) {
-        dispatch(entrySynced({ ...entry, ...data, syncState: "synced", syncedAt: Date.now() }));
+        const syncedEntry = { ...entry, ...data, syncState: "synced", syncedAt: Date.now() };
+        // An entry whose first response was lost can be voided before it is replayed.
+        dispatch(data.voidedAt ? entriesRemoved([entry]) : entrySynced(syncedEntry));
         await deleteStoredEntries(services, [entry]).catch(ignoreWriteError);
         return true;
     }

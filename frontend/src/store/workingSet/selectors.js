@@ -24,6 +24,9 @@ const selectStoredVoters = createSelector([selectChunks], listVoters);
 /** The voter without queued entries applied. */
 export const selectStoredVoter = (state, voterId) => findVoter(selectChunks(state), voterId);
 
+export const selectIsVoterStale = (state, voterId) =>
+    state.workingSet.staleVoterIds.includes(voterId);
+
 const selectStoredElectionVoters = createSelector(
     [selectStoredVoters, selectArgument],
     (voters, electionId) => voters.filter((voter) => voter.electionId === electionId),
