@@ -24,6 +24,9 @@ export const usePendingDestination = ({ navigationRef, stackDepth, userId, campa
             if (destination.electionId) {
                 dispatch(electionSelected(destination.electionId));
             }
+            destination.parentRoutes?.forEach((route) =>
+                navigationRef.navigate(route.name, route.params),
+            );
             navigationRef.navigate(destination.name, destination.params, destination.options);
             dispatch(destinationHandled());
         } else if (campaigns?.some(({ id }) => id === destination.campaignId)) {

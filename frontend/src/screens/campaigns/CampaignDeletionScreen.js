@@ -1,3 +1,4 @@
+import { useDispatch } from "react-redux";
 import { useDeleteCampaignMutation } from "../../api/bulkWriteEndpoints";
 import {
     ActionButton,
@@ -12,9 +13,12 @@ import {
 } from "../../components";
 import { useCampaign } from "../../hooks/useCampaign";
 import { useRequestForm } from "../../hooks/useRequestForm";
+import { destinationRequested } from "../../store/destination/slice";
 import { showSuccessToast } from "../../utils/toasts";
 
-const CampaignDeletionScreen = ({ navigation }) => {
+/** The deletion closes every screen. The optional param `nextScreenName` then opens one. */
+const CampaignDeletionScreen = ({ navigation, route }) => {
+    const dispatch = useDispatch();
     const { campaign, election } = useCampaign();
     const [deleteCampaign] = useDeleteCampaignMutation();
     const { control, submitForm, isSubmitting } = useRequestForm({
@@ -23,6 +27,9 @@ const CampaignDeletionScreen = ({ navigation }) => {
         onSubmit: async ({ name }) => {
             await deleteCampaign({ campaignId: campaign.id, name }).unwrap();
             showSuccessToast(`${campaign.name} was deleted`);
+            if (route.params?.nextScreenName) {
+                dispatch(destinationRequested({ name: route.params.nextScreenName }));
+            }
         },
     });
 

@@ -101,6 +101,66 @@ test.each([
     expect(screen.getByRole("heading", { name: expectedHeading })).toBeOnTheScreen();
 });
 
+describe("with a selected and an unselected campaign", () => {
+    const selectedCampaign = buildCampaign({ role: "manager" });
+    const otherCampaign = buildCampaign({ id: "campaign-2", name: "Bond", role: "manager" });
+    const campaigns = [selectedCampaign, otherCampaign];
+
+    const openRemedy = async (blockingCampaign, buttonName) => {
+        const device = createTestDevice({ campaign: selectedCampaign });
+        device.fakeApi.setResponse("listCampaigns", { items: campaigns, removedCampaigns: [] });
+        device.fakeApi.setResponse("listSoleManagerCampaigns", { items: [blockingCampaign] });
+        await device.launchApp("AccountDeletion");
+        await pressButton(buttonName);
+        return device;
+    };
+
+    test.each(campaigns)("returns from the members of $id", async (campaign) => {
+        await openRemedy(campaign, "Promote a member");
+
+        await pressButton("Back");
+
+        expect(screen.getByText(BLOCKED_TITLE)).toBeOnTheScreen();
+    });
+
+    test.each(campaigns)("returns from a cancelled deletion of $id", async (campaign) => {
+        await openRemedy(campaign, "Delete the campaign");
+
+        await pressButton("Close");
+
+        expect(screen.getByText(BLOCKED_TITLE)).toBeOnTheScreen();
+    });
+
+    test.each(campaigns)("shows the form after the deletion of $id", async (campaign) => {
+        const { fakeApi } = await openRemedy(campaign, "Delete the campaign");
+        const items = campaigns.filter(({ id }) => id !== campaign.id);
+        fakeApi.setResponse("deleteCampaign", null);
+        fakeApi.setResponse("listCampaigns", { items, removedCampaigns: [] });
+        fakeApi.setResponse("listSoleManagerCampaigns", { items: [] });
+        await typeText("Campaign name", campaign.name);
+
+        await pressButton("Delete for everyone");
+
+        expect(screen.getByText("Delete my account")).toBeOnTheScreen();
+    });
+
+    test("lists the members of the unselected campaign", async () => {
+        const { fakeApi } = await openRemedy(otherCampaign, "Promote a member");
+
+        const { pathParams } = fakeApi.getRequests("listMembers").at(-1);
+        expect(pathParams).toEqual({ campaignId: otherCampaign.id });
+    });
+
+    test("has Settings beneath it after the campaign has changed", async () => {
+        await openRemedy(otherCampaign, "Promote a member");
+        await pressButton("Back");
+
+        await pressButton("Back");
+
+        expect(screen.getByRole("heading", { name: "Settings" })).toBeOnTheScreen();
+    });
+});
+
 test("shows the remedies when the server refuses a user who became the last manager", async () => {
     const { fakeApi } = await openDeletion();
     fakeApi.setError("deleteAccount", { status: 409, errorCode: "last_manager", message: "No." });

@@ -1,6 +1,7 @@
+import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
-import { useDispatch } from "react-redux";
+import { useDispatch, useSelector } from "react-redux";
 import {
     ActionButton,
     IconCircle,
@@ -9,12 +10,35 @@ import {
     SecondaryText,
     SurfaceCard,
 } from "../../components";
+import { selectCurrentCampaign } from "../../store/campaigns/slice";
 import { destinationRequested } from "../../store/destination/slice";
 import { spacing } from "../../theme";
 
+// Selecting another campaign closes every screen, so these are opened again beneath the remedy.
+const PARENT_ROUTES = [
+    { name: "CampaignTabs", params: { screen: "SettingsTab" } },
+    { name: "AccountDeletion" },
+];
+
 const BlockingCampaignCard = ({ campaign }) => {
     const dispatch = useDispatch();
-    const openScreen = (name) => dispatch(destinationRequested({ name, campaignId: campaign.id }));
+    const navigation = useNavigation();
+    const isSelected = useSelector((state) => selectCurrentCampaign(state)?.id === campaign.id);
+
+    const openScreen = (name, params) => {
+        if (isSelected) {
+            navigation.navigate(name, params);
+        } else {
+            dispatch(
+                destinationRequested({
+                    name,
+                    params,
+                    campaignId: campaign.id,
+                    parentRoutes: PARENT_ROUTES,
+                }),
+            );
+        }
+    };
 
     return (
         <SurfaceCard>
@@ -27,7 +51,12 @@ const BlockingCampaignCard = ({ campaign }) => {
             <ActionButton icon="account-arrow-up-outline" onPress={() => openScreen("MemberList")}>
                 Promote a member
             </ActionButton>
-            <ActionButton variant="outlined" onPress={() => openScreen("CampaignDeletion")}>
+            <ActionButton
+                variant="outlined"
+                onPress={() =>
+                    openScreen("CampaignDeletion", { nextScreenName: "AccountDeletion" })
+                }
+            >
                 Delete the campaign
             </ActionButton>
         </SurfaceCard>

@@ -8,7 +8,10 @@ export const destinationSlice = createSlice({
     name: "destination",
     initialState: { pendingDestination: null },
     reducers: {
-        /** The payload is `{ name, params?, options?, campaignId?, electionId? }`. */
+        /**
+         * The payload is `{ name, params?, options?, campaignId?, electionId?, parentRoutes? }`.
+         * `parentRoutes` are opened first, so that Back leads through them.
+         */
         destinationRequested: (state, { payload }) => {
             state.pendingDestination = payload;
         },
