@@ -1,20 +1,23 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { AppIcon, BottomTabs } from "../components";
 import { useCampaign } from "../hooks/useCampaign";
-import ManagerDashboardScreen from "../screens/dashboard/ManagerDashboardScreen";
-import VolunteerDashboardScreen from "../screens/dashboard/VolunteerDashboardScreen";
-import MatchListScreen from "../screens/matches/MatchListScreen";
-import SettingsScreen from "../screens/settings/SettingsScreen";
-import TaskListScreen from "../screens/tasks/TaskListScreen";
-import VolunteerListScreen from "../screens/volunteers/VolunteerListScreen";
-import VoterListScreen from "../screens/voters/VoterListScreen";
 
 const Tabs = createBottomTabNavigator();
 
-const renderTab = (title, icon, component) => (
+const getManagerDashboardScreen = () =>
+    require("../screens/dashboard/ManagerDashboardScreen").default;
+const getVolunteerDashboardScreen = () =>
+    require("../screens/dashboard/VolunteerDashboardScreen").default;
+const getMatchListScreen = () => require("../screens/matches/MatchListScreen").default;
+const getSettingsScreen = () => require("../screens/settings/SettingsScreen").default;
+const getTaskListScreen = () => require("../screens/tasks/TaskListScreen").default;
+const getVolunteerListScreen = () => require("../screens/volunteers/VolunteerListScreen").default;
+const getVoterListScreen = () => require("../screens/voters/VoterListScreen").default;
+
+const renderTab = (title, icon, getComponent) => (
     <Tabs.Screen
         name={`${title}Tab`}
-        component={component}
+        getComponent={getComponent}
         options={{
             title,
             tabBarIcon: ({ focused, color, size }) => (
@@ -26,20 +29,20 @@ const renderTab = (title, icon, component) => (
 
 const CampaignTabs = () => {
     const { isManager } = useCampaign();
-    const dashboardScreen = isManager ? ManagerDashboardScreen : VolunteerDashboardScreen;
+    const getDashboardScreen = isManager ? getManagerDashboardScreen : getVolunteerDashboardScreen;
 
     return (
         <Tabs.Navigator
             screenOptions={{ headerShown: false }}
             tabBar={(props) => <BottomTabs {...props} />}
         >
-            {renderTab("Dashboard", "view-dashboard", dashboardScreen)}
-            {renderTab("Voters", "account-search", VoterListScreen)}
-            {renderTab("Tasks", "clipboard-check", TaskListScreen)}
+            {renderTab("Dashboard", "view-dashboard", getDashboardScreen)}
+            {renderTab("Voters", "account-search", getVoterListScreen)}
+            {renderTab("Tasks", "clipboard-check", getTaskListScreen)}
             {isManager
-                ? renderTab("Volunteers", "account-group", VolunteerListScreen)
-                : renderTab("Matches", "account-heart", MatchListScreen)}
-            {renderTab("Settings", "cog", SettingsScreen)}
+                ? renderTab("Volunteers", "account-group", getVolunteerListScreen)
+                : renderTab("Matches", "account-heart", getMatchListScreen)}
+            {renderTab("Settings", "cog", getSettingsScreen)}
         </Tabs.Navigator>
     );
 };

@@ -15,3 +15,9 @@ test.each(STACKED_ROUTES)("$name renders with a way back when its requests fail"
 
     expect(screen.getByRole("button", { name: /^(Back|Close)$/ })).toBeOnTheScreen();
 });
+
+test("defers the loading of every stacked screen until it is opened", () => {
+    const eagerRoutes = STACKED_ROUTES.filter((route) => !route.getComponent);
+
+    expect(eagerRoutes).toEqual([]);
+});

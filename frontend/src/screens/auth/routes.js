@@ -1,11 +1,6 @@
-import NewPasswordScreen from "./NewPasswordScreen";
-import ResetRequestScreen from "./ResetRequestScreen";
-import SignInScreen from "./SignInScreen";
-import SignUpScreen from "./SignUpScreen";
-
 export const AUTH_ROUTES = [
-    { name: "SignIn", component: SignInScreen },
-    { name: "SignUp", component: SignUpScreen },
-    { name: "ResetRequest", component: ResetRequestScreen },
-    { name: "NewPassword", component: NewPasswordScreen },
+    { name: "SignIn", getComponent: () => require("./SignInScreen").default },
+    { name: "SignUp", getComponent: () => require("./SignUpScreen").default },
+    { name: "ResetRequest", getComponent: () => require("./ResetRequestScreen").default },
+    { name: "NewPassword", getComponent: () => require("./NewPasswordScreen").default },
 ];

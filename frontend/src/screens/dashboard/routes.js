@@ -1,3 +1,3 @@
-import FollowUpListScreen from "./FollowUpListScreen";
-
-export const DASHBOARD_ROUTES = [{ name: "FollowUps", component: FollowUpListScreen }];
+export const DASHBOARD_ROUTES = [
+    { name: "FollowUps", getComponent: () => require("./FollowUpListScreen").default },
+];

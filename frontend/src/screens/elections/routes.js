@@ -1,13 +1,11 @@
 import { FORM_SCREEN_OPTIONS } from "../../navigation/screenOptions";
 import { renderManagerGate } from "../campaigns/ManagerGate";
-import ElectionFormScreen from "./ElectionFormScreen";
-import ElectionListScreen from "./ElectionListScreen";
 
 export const ELECTIONS_ROUTES = [
-    { name: "ElectionList", component: ElectionListScreen },
+    { name: "ElectionList", getComponent: () => require("./ElectionListScreen").default },
     {
         name: "ElectionForm",
-        component: ElectionFormScreen,
+        getComponent: () => require("./ElectionFormScreen").default,
         options: FORM_SCREEN_OPTIONS,
         layout: renderManagerGate,
     },

@@ -1,6 +1,4 @@
-import LegalDocumentScreen from "./LegalDocumentScreen";
-
 export const LEGAL_ROUTES = [
-    { name: "Privacy", component: LegalDocumentScreen },
-    { name: "Terms", component: LegalDocumentScreen },
+    { name: "Privacy", getComponent: () => require("./LegalDocumentScreen").default },
+    { name: "Terms", getComponent: () => require("./LegalDocumentScreen").default },
 ];

@@ -1,7 +1,7 @@
-import NotificationListScreen from "./NotificationListScreen";
-import NotificationSettingsScreen from "./NotificationSettingsScreen";
-
 export const NOTIFICATIONS_ROUTES = [
-    { name: "NotificationList", component: NotificationListScreen },
-    { name: "NotificationSettings", component: NotificationSettingsScreen },
+    { name: "NotificationList", getComponent: () => require("./NotificationListScreen").default },
+    {
+        name: "NotificationSettings",
+        getComponent: () => require("./NotificationSettingsScreen").default,
+    },
 ];

@@ -1,12 +1,12 @@
 import { FORM_SCREEN_OPTIONS } from "../../navigation/screenOptions";
-import AccountDeletionScreen from "./AccountDeletionScreen";
-import AccountScreen from "./AccountScreen";
-import PasswordChangeScreen from "./PasswordChangeScreen";
-import SettingsScreen from "./SettingsScreen";
 
 export const SETTINGS_ROUTES = [
-    { name: "Settings", component: SettingsScreen },
-    { name: "Account", component: AccountScreen },
-    { name: "PasswordChange", component: PasswordChangeScreen, options: FORM_SCREEN_OPTIONS },
-    { name: "AccountDeletion", component: AccountDeletionScreen },
+    { name: "Settings", getComponent: () => require("./SettingsScreen").default },
+    { name: "Account", getComponent: () => require("./AccountScreen").default },
+    {
+        name: "PasswordChange",
+        getComponent: () => require("./PasswordChangeScreen").default,
+        options: FORM_SCREEN_OPTIONS,
+    },
+    { name: "AccountDeletion", getComponent: () => require("./AccountDeletionScreen").default },
 ];

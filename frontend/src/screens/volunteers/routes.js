@@ -1,6 +1,9 @@
 import { renderManagerGate } from "../campaigns/ManagerGate";
-import VolunteerListScreen from "./VolunteerListScreen";
 
 export const VOLUNTEERS_ROUTES = [
-    { name: "MemberList", component: VolunteerListScreen, layout: renderManagerGate },
+    {
+        name: "MemberList",
+        getComponent: () => require("./VolunteerListScreen").default,
+        layout: renderManagerGate,
+    },
 ];

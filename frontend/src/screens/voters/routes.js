@@ -1,11 +1,6 @@
 import { FORM_SCREEN_OPTIONS } from "../../navigation/screenOptions";
 import ManagerGate, { renderManagerGate } from "../campaigns/ManagerGate";
 import ElectionGate from "./ElectionGate";
-import StaleClaimsScreen from "./StaleClaimsScreen";
-import VoterDetailScreen from "./VoterDetailScreen";
-import VoterFormScreen from "./VoterFormScreen";
-import VoterResultsScreen from "./VoterResultsScreen";
-import WrongNumbersScreen from "./WrongNumbersScreen";
 
 const renderElectionGate = ({ children }) => (
     <ElectionGate navigationIcon="back">{children}</ElectionGate>
@@ -16,13 +11,25 @@ const renderReviewGates = (layoutProps) => (
 );
 
 export const VOTERS_ROUTES = [
-    { name: "VoterResults", component: VoterResultsScreen, layout: renderElectionGate },
-    { name: "StaleClaims", component: StaleClaimsScreen, layout: renderReviewGates },
-    { name: "WrongNumbers", component: WrongNumbersScreen, layout: renderReviewGates },
-    { name: "VoterDetail", component: VoterDetailScreen },
+    {
+        name: "VoterResults",
+        getComponent: () => require("./VoterResultsScreen").default,
+        layout: renderElectionGate,
+    },
+    {
+        name: "StaleClaims",
+        getComponent: () => require("./StaleClaimsScreen").default,
+        layout: renderReviewGates,
+    },
+    {
+        name: "WrongNumbers",
+        getComponent: () => require("./WrongNumbersScreen").default,
+        layout: renderReviewGates,
+    },
+    { name: "VoterDetail", getComponent: () => require("./VoterDetailScreen").default },
     {
         name: "VoterForm",
-        component: VoterFormScreen,
+        getComponent: () => require("./VoterFormScreen").default,
         options: FORM_SCREEN_OPTIONS,
         layout: renderManagerGate,
     },
