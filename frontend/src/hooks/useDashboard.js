@@ -6,6 +6,13 @@ import { getCalendarDate } from "../utils/dates";
 import { useCampaign } from "./useCampaign";
 import { useSavedQuery } from "./useSavedQuery";
 
+// Without `isFetching`, the start of a request does not render the whole dashboard again.
+const selectFromResult = ({ currentData, error, fulfilledTimeStamp }) => ({
+    currentData,
+    error,
+    fulfilledTimeStamp,
+});
+
 const addWeekEntries = (personal, entries, campaign) => {
     const weekEntries = entries.filter(
         ({ campaignId, occurredAt }) =>
@@ -23,7 +30,7 @@ export const useDashboard = () => {
         api.endpoints.getDashboard,
         { campaignId: campaign.id },
         // Every member's work invalidates a manager's dashboard, and its aggregates are expensive.
-        { skip: isManager && !isFocused },
+        { skip: isManager && !isFocused, selectFromResult },
     );
     const entries = useSelector((state) => selectUncountedEntries(state, query.fulfilledTimeStamp));
 

@@ -1,8 +1,12 @@
+import { freeze } from "@reduxjs/toolkit";
 import { selectUserId, sessionEnded, sessionStarted } from "./session/slice";
 import { listStorageKeys } from "./storageKeys";
 
 // Change the version when the shape of a record changes. Records of other versions are erased.
 const FORMAT_VERSION = 1;
+
+/** Immer skips a frozen value. Otherwise it would visit every saved voter before the first render. */
+const parseRecord = (text) => freeze(JSON.parse(text));
 
 /** Reads the records under `prefix`, and erases every other key of the cache called `name`. */
 const readRecords = async (storage, name, prefix) => {
@@ -11,7 +15,7 @@ const readRecords = async (storage, name, prefix) => {
     await storage.multiRemove(keys.filter((key) => !key.startsWith(prefix)));
     try {
         return Object.fromEntries(
-            pairs.map(([key, text]) => [key.slice(prefix.length), JSON.parse(text)]),
+            pairs.map(([key, text]) => [key.slice(prefix.length), parseRecord(text)]),
         );
     } catch {
         // A corrupt record that no later write replaces would fail every launch.
