@@ -15,6 +15,14 @@ const enableLock = async (page) => {
     await expect(lockSwitch).toBeChecked();
 };
 
+const promoteVolunteerAndGoBack = async (page) => {
+    await getButton(page, "Promote a member").click();
+    await page.getByRole("button", { name: "Priya Nair" }).click();
+    await getButton(page, "Make manager").click();
+    await getButton(page, "Promote").click();
+    await getButton(page, "Back").click();
+};
+
 /** Keeps the next biometric prompt open until the page calls `window.resolvePrompt`. */
 const deferPromptResult = (page) =>
     page.evaluate(() => {
@@ -161,11 +169,23 @@ test("acceptance 11: the only manager must promote another first", async ({ open
     await expect(getText(page, "Promote another manager first")).toBeVisible();
     await expect(getButton(page, "Delete my account")).toHaveCount(0);
 
-    await getButton(page, "Promote a member").click();
-    await page.getByRole("button", { name: "Priya Nair" }).click();
-    await getButton(page, "Make manager").click();
-    await getButton(page, "Promote").click();
-    await getButton(page, "Back").click();
+    await promoteVolunteerAndGoBack(page);
+    await expect(getButton(page, "Delete my account")).toBeVisible();
+});
+
+test("a promotion in another campaign returns to account deletion", async ({ openApp, team }) => {
+    const campaign = await team.volunteer.sendRequest("POST", "/campaigns", {
+        name: "Library Bond",
+        regionCode: "US",
+        timeZone: "America/New_York",
+    });
+    await team.manager.sendRequest("POST", "/campaigns/join", { inviteCode: campaign.inviteCode });
+    const page = await openApp({ account: team.manager, campaign });
+    await openTab(page, "Settings");
+    await getButton(page, "Delete account").click();
+
+    await promoteVolunteerAndGoBack(page);
+
     await expect(getButton(page, "Delete my account")).toBeVisible();
 });
 

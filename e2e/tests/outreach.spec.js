@@ -170,3 +170,17 @@ test("works and searches a 5,000-voter task after an offline cold start", async 
     await expect(page.getByRole("heading", { name: "4 Alder St", exact: true })).toBeVisible();
     await expect(getText(page, /^1 of 5,000/)).toBeVisible();
 });
+
+test("a manager's void reaches the volunteer's open work list", async ({ openApp, team }) => {
+    await assignCanvass(team, 3);
+    const page = await openPrefetchedApp({ openApp, team });
+    await startWork(page, TASK_TITLE);
+    const response = page.waitForResponse(`${SERVER_URL}/outreach`);
+    await getButton(page, "No answer").click();
+    const entry = await (await response).json();
+    await expect(getText(page, "1 of 3")).toBeVisible();
+
+    await team.manager.sendRequest("POST", `/outreach/${entry.id}/void`);
+
+    await expect(getText(page, "0 of 3")).toBeVisible();
+});
