@@ -29,6 +29,11 @@ SELECT_ELECTION_ACCESS = (
     .where(Election.id == bindparam("election_id"), Membership.user_id == bindparam("user_id"))
     .execution_options(populate_existing=True)
 )
+LOCK_CAMPAIGN = (
+    select(Campaign.id)
+    .where(Campaign.id == bindparam("campaign_id"))
+    .with_for_update(key_share=True)
+)
 LOCK_MEMBERSHIP = SELECT_ELECTION_ACCESS.with_for_update(of=Membership, key_share=True)
 LOCK_ELECTION_FOR_SHARE = (
     select(Election)
@@ -70,9 +75,7 @@ def get_campaign_access(session: Session, *, user_id: UUID, campaign_id: UUID) -
 def lock_campaign_access(session: Session, *, user_id: UUID, campaign_id: UUID) -> CampaignAccess:
     """Serialize the campaign's bulk writers and all changes to its members and elections."""
     get_campaign_access(session, user_id=user_id, campaign_id=campaign_id)
-    session.execute(
-        select(Campaign.id).where(Campaign.id == campaign_id).with_for_update(key_share=True)
-    )
+    session.execute(LOCK_CAMPAIGN, {"campaign_id": campaign_id})
     return get_campaign_access(session, user_id=user_id, campaign_id=campaign_id)
 
 
@@ -99,8 +102,10 @@ def lock_election_access(session: Session, *, user_id: UUID, election_id: UUID) 
 def lock_bulk_access(session: Session, *, user_id: UUID, election_id: UUID) -> ElectionAccess:
     """Admit a manager who writes many rows of an unclosed election, one at a time per campaign."""
     access = get_election_access(session, user_id=user_id, election_id=election_id)
-    lock_manager_access(session, user_id=user_id, campaign_id=access.campaign.id)
-    session.refresh(access.election)
+    require_manager(access)
+    session.execute(LOCK_CAMPAIGN, {"campaign_id": access.campaign.id})
+    access = get_election_access(session, user_id=user_id, election_id=election_id)
+    require_manager(access)
     require_unclosed_election(access.election)
     return access
 

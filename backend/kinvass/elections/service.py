@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from uuid import UUID, uuid4
 
-from sqlalchemy import exists, func, or_, select
+from sqlalchemy import bindparam, exists, func, or_, select
 from sqlalchemy.orm import Session
 
 from kinvass.access import CampaignAccess, get_election_access, lock_manager_access
@@ -17,13 +17,15 @@ from kinvass.events.schemas import EventTopic
 from kinvass.voters.claims import MAX_ACTIVE_CLAIMS
 from kinvass.voters.models import Voter
 
+SELECT_ELECTIONS = (
+    select(Election)
+    .where(Election.campaign_id == bindparam("campaign_id"))
+    .order_by(Election.election_date, Election.name)
+)
+
 
 def list_elections(session: Session, *, access: CampaignAccess) -> Sequence[Election]:
-    return session.scalars(
-        select(Election)
-        .where(Election.campaign_id == access.campaign.id)
-        .order_by(Election.election_date, Election.name)
-    ).all()
+    return session.scalars(SELECT_ELECTIONS, {"campaign_id": access.campaign.id}).all()
 
 
 def create_election(session: Session, *, user_id: UUID, body: ElectionCreateRequest) -> Election:

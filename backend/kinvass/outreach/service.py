@@ -5,46 +5,35 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, immediateload
 
 from kinvass.access import lock_election_access, require_manager, require_unclosed_election
 from kinvass.clock import get_now
-from kinvass.elections.models import ElectionStatus
 from kinvass.errors import NotFoundError
 from kinvass.events.schemas import EventTopic
 from kinvass.outreach.models import Outreach
 from kinvass.outreach.permissions import require_outreach_permission
 from kinvass.outreach.schemas import OutreachRequest
+from kinvass.outreach.voter_figures import recompute_voter
 from kinvass.restrictions.service import (
     remove_entry_restrictions,
     report_wrong_number,
     set_do_not_contact,
 )
 from kinvass.tasks.assignments import start_assignment_for_outreach
-from kinvass.tasks.models import Task
-from kinvass.voters.access import load_voter, lock_voter
+from kinvass.voters.access import load_voter, lock_voter, lock_voter_row
 from kinvass.voters.events import publish_voter_event
 from kinvass.voters.models import OutreachResult, Voter
 
 MAX_REQUEST_LATENCY = timedelta(seconds=30)
 
-SELECT_ENTRY = select(Outreach).filter_by(
-    user_id=bindparam("user_id"), client_id=bindparam("client_id")
+SELECT_ENTRY = (
+    select(Outreach)
+    .filter_by(user_id=bindparam("user_id"), client_id=bindparam("client_id"))
+    .options(immediateload(Outreach.voter))
 )
 # The membership lock does not cover a concurrent use of `client_id` in another campaign.
 INSERT_ENTRY = insert(Outreach).on_conflict_do_nothing()
-SELECT_TASK_ELECTION_ID = select(Task.election_id).where(Task.id == bindparam("task_id"))
-SELECT_VOTER_ENTRIES = (
-    select(
-        Outreach.occurred_at,
-        Outreach.result,
-        Outreach.support_level,
-        Outreach.follow_up_date,
-        Outreach.user_id,
-    )
-    .filter_by(voter_id=bindparam("voter_id"), voided_at=None)
-    .order_by(Outreach.occurred_at.desc(), Outreach.created_at.desc())
-)
 
 
 def create_outreach(session: Session, *, user_id: UUID, body: OutreachRequest) -> Outreach:
@@ -63,11 +52,9 @@ def create_outreach(session: Session, *, user_id: UUID, body: OutreachRequest) -
         session, access=access, voter=voter, occurred_at=earliest_occurred_at, now=now
     )
     if body.task_id:
-        _require_election_task(session, task_id=body.task_id, election_id=voter.election_id)
-        if access.election.status != ElectionStatus.CLOSED:
-            start_assignment_for_outreach(session, task_id=body.task_id, user_id=user_id)
+        start_assignment_for_outreach(session, access=access, task_id=body.task_id)
 
-    voter = lock_voter(session, voter_id=voter.id)
+    lock_voter_row(session, voter_id=voter.id)
     values = body.model_dump(exclude={"sent_at"}) | {
         "campaign_id": voter.campaign_id,
         "election_id": voter.election_id,
@@ -94,7 +81,7 @@ def void_outreach(session: Session, *, user_id: UUID, outreach_id: UUID) -> Outr
     voter = lock_voter(session, voter_id=entry.voter_id)
     entry.voided_at = entry.voided_at or get_now()
     remove_entry_restrictions(session, outreach_id=entry.id)
-    _recompute_voter(session, voter)
+    recompute_voter(session, voter_id=voter.id)
     publish_voter_event(
         session, voter=voter, user_id=entry.user_id or user_id, topic=EventTopic.OUTREACH
     )
@@ -115,34 +102,17 @@ def _estimate_latency(body: OutreachRequest, now: datetime) -> timedelta:
     return delay if timedelta(0) <= delay <= MAX_REQUEST_LATENCY else timedelta(0)
 
 
-def _require_election_task(session: Session, *, task_id: UUID, election_id: UUID) -> None:
-    if session.scalar(SELECT_TASK_ELECTION_ID, {"task_id": task_id}) != election_id:
-        raise NotFoundError
-
-
 def _apply_entry(session: Session, *, entry: Outreach, voter: Voter, user_id: UUID) -> None:
+    is_wrong_number = entry.result == OutreachResult.WRONG_NUMBER
+    if entry.do_not_contact_reason or is_wrong_number:
+        # A restriction needs the phone number as it is under the lock.
+        voter = load_voter(session, voter_id=voter.id)
     if entry.do_not_contact_reason:
         set_do_not_contact(
             session, voter=voter, reason=entry.do_not_contact_reason, outreach_id=entry.id
         )
-    if entry.result == OutreachResult.WRONG_NUMBER:
+    if is_wrong_number:
         report_wrong_number(session, voter=voter, outreach_id=entry.id)
     # Publish first, so that the recipients include the owner of a follow-up that `entry` clears.
     publish_voter_event(session, voter=voter, user_id=user_id, topic=EventTopic.OUTREACH)
-    _recompute_voter(session, voter)
-
-
-def _recompute_voter(session: Session, voter: Voter) -> None:
-    """Derive the locked voter's figures from its entries, so that arrival order has no effect."""
-    entries = session.execute(SELECT_VOTER_ENTRIES, {"voter_id": voter.id}).all()
-    latest_entry = entries[0] if entries else None
-    support_levels = (entry.support_level for entry in entries if entry.support_level)
-
-    voter.contact_count = len(entries)
-    voter.outreach_support_level = next(support_levels, None)
-    voter.last_contact_at = latest_entry.occurred_at if latest_entry else None
-    voter.last_result = latest_entry.result if latest_entry else None
-    voter.follow_up_date = latest_entry.follow_up_date if latest_entry else None
-    voter.follow_up_user_id = (
-        latest_entry.user_id if latest_entry and latest_entry.follow_up_date else None
-    )
+    recompute_voter(session, voter_id=voter.id)

@@ -5,7 +5,9 @@ from uuid import UUID
 from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
+from kinvass.access import ElectionAccess
 from kinvass.clock import get_now
+from kinvass.elections.models import ElectionStatus
 from kinvass.errors import ForbiddenError, InvalidInputError, NotFoundError
 from kinvass.tasks.access import (
     find_assignment,
@@ -25,9 +27,9 @@ from kinvass.tasks.voter_lists import (
     transfer_voters,
 )
 
-SELECT_OPEN_ASSIGNMENT_ID = select(TaskAssignment.id).filter_by(
-    task_id=bindparam("task_id"), user_id=bindparam("user_id"), status=AssignmentStatus.OPEN
-)
+SELECT_HAS_OPEN_ASSIGNMENT = select(
+    Task.assignments.any(user_id=bindparam("user_id"), status=AssignmentStatus.OPEN)
+).where(Task.id == bindparam("task_id"), Task.election_id == bindparam("election_id"))
 
 
 def start_assignment(session: Session, *, user_id: UUID, task_id: UUID) -> TaskResponse:
@@ -37,13 +39,19 @@ def start_assignment(session: Session, *, user_id: UUID, task_id: UUID) -> TaskR
     return build_task_response(session, access, task.id)
 
 
-def start_assignment_for_outreach(session: Session, *, task_id: UUID, user_id: UUID) -> None:
-    """Start the user's assignment if it is open and the task is unfinished."""
+def start_assignment_for_outreach(
+    session: Session, *, access: ElectionAccess, task_id: UUID
+) -> None:
+    """Start the caller's open assignment. Raise NotFoundError for another election's task."""
+    parameters = {"task_id": task_id, "user_id": access.user_id, "election_id": access.election.id}
+    has_open_assignment = session.scalar(SELECT_HAS_OPEN_ASSIGNMENT, parameters)
+    if has_open_assignment is None:
+        raise NotFoundError
     # Only the first entry takes the lock, so that assignees of one task do not block each other.
-    if session.scalar(SELECT_OPEN_ASSIGNMENT_ID, {"task_id": task_id, "user_id": user_id}) is None:
+    if not has_open_assignment or access.election.status == ElectionStatus.CLOSED:
         return
     task = lock_task(session, task_id)
-    assignment = find_assignment(task, user_id)
+    assignment = find_assignment(task, access.user_id)
     if assignment is not None and not task.is_finished:
         _start_open_assignment(session, task, assignment)
 

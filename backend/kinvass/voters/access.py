@@ -39,8 +39,13 @@ def get_voter_election_id(session: Session, *, voter_id: UUID) -> UUID:
 
 def lock_voter(session: Session, *, voter_id: UUID) -> Voter:
     # A separate statement, so that the voter's subqueries read the state after the lock wait.
-    session.execute(LOCK_VOTER, {"voter_id": voter_id})
+    lock_voter_row(session, voter_id=voter_id)
     return load_voter(session, voter_id=voter_id)
+
+
+def lock_voter_row(session: Session, *, voter_id: UUID) -> None:
+    if session.scalar(LOCK_VOTER, {"voter_id": voter_id}) is None:
+        raise NotFoundError
 
 
 def load_voter(session: Session, *, voter_id: UUID) -> Voter:

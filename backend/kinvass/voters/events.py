@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import bindparam, select, union
+from sqlalchemy import CompoundSelect, bindparam, select, union
 from sqlalchemy.orm import Session
 
 from kinvass.events.publisher import publish_campaign_event
@@ -14,7 +14,9 @@ from kinvass.tasks.queries import IS_ASSIGNMENT_UNFINISHED, select_assigned_vote
 from kinvass.voters.models import Voter
 
 MAX_INDIVIDUAL_EVENTS = 20
-SELECT_ASSIGNEES_AND_MATCH_OWNERS = union(
+SELECT_HOLDER_IDS: CompoundSelect[UUID | None] = union(
+    select(Voter.claimed_by).where(Voter.id == bindparam("voter_id")),
+    select(Voter.follow_up_user_id).where(Voter.id == bindparam("voter_id")),
     select_assigned_voters()
     .with_only_columns(TaskAssignment.user_id)
     .where(TaskVoter.voter_id == bindparam("voter_id"), IS_ASSIGNMENT_UNFINISHED),
@@ -30,14 +32,13 @@ def publish_voter_event(
     topic: EventTopic = EventTopic.VOTERS,
 ) -> None:
     """Address the managers, `user_id`, and each volunteer whose working set holds `voter`."""
-    volunteer_ids = set(session.scalars(SELECT_ASSIGNEES_AND_MATCH_OWNERS, {"voter_id": voter.id}))
-    volunteer_ids.update(filter(None, [user_id, voter.claimed_by, voter.follow_up_user_id]))
+    holder_ids = session.scalars(SELECT_HOLDER_IDS, {"voter_id": voter.id})
     publish_campaign_event(
         session,
         campaign_id=voter.campaign_id,
         topic=topic,
         ids=[voter.id],
-        volunteer_ids=volunteer_ids,
+        volunteer_ids=set(filter(None, [user_id, *holder_ids])),
     )
 
 
