@@ -46,22 +46,28 @@ def fetch_page(
     sort_columns: SortColumns,
     query: PageQuery,
     is_descending: bool = False,
+    has_sort_index: bool = True,
 ) -> RowPage[Item]:
     """Return one page of `statement`. Together, `sort_columns` must be unique and not null."""
     order = [column.desc() if is_descending else column.asc() for column in sort_columns]
-    page_statement = statement.order_by(*order).limit(query.limit + 1)
+    page_statement: Select[*tuple[Any, ...]] = statement.order_by(*order).limit(query.limit + 1)
     if query.cursor:
         sort_key, cursor_key = tuple_(*sort_columns), decode_cursor(query.cursor, sort_columns)
         page_statement = page_statement.where(
             sort_key < cursor_key if is_descending else sort_key > cursor_key
         )
+    elif not has_sort_index:
+        # The sort reads every row, so the same pass can count them.
+        page_statement = page_statement.add_columns(func.count().over().label("total_count"))
 
-    rows = session.scalars(page_statement).all()
-    items = rows[: query.limit]
+    rows = session.execute(page_statement).all()
+    items = [row[0] for row in rows[: query.limit]]
     next_cursor = encode_cursor(items[-1], sort_columns) if len(rows) > query.limit else None
     if query.cursor:
         return RowPage(items, next_cursor, total_count=None)
-    total_count = count_rows(session, statement) if next_cursor else len(items)
+    if next_cursor is None:
+        return RowPage(items, next_cursor, total_count=len(items))
+    total_count = count_rows(session, statement) if has_sort_index else rows[0].total_count
     return RowPage(items, next_cursor, total_count)
 
 

@@ -12,7 +12,13 @@ CalendarDate = Annotated[date, Field(ge=date(2000, 1, 1), le=date(2100, 1, 1))]
 
 
 class ResponseModel(BaseModel):
-    model_config = ConfigDict(alias_generator=to_camel, validate_by_name=True, from_attributes=True)
+    # With `validate_by_alias`, each field would first be looked up under its camelCase name.
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        validate_by_alias=False,
+        validate_by_name=True,
+        from_attributes=True,
+    )
 
 
 class RequestModel(BaseModel):

@@ -28,6 +28,7 @@ def list_matches(session: Session, *, user_id: UUID, query: MatchListQuery) -> M
         statement.options(selectinload(ContactMatch.voter)),
         sort_columns=[ContactMatch.sort_key, ContactMatch.id],
         query=query,
+        has_sort_index=False,
     )
     return MatchPage.model_validate(row_page)
 

@@ -63,7 +63,9 @@ def list_tasks(session: Session, *, user_id: UUID, query: TaskListQuery) -> Task
     if query.assignee_id:
         statement = statement.where(Task.assignments.any(user_id=query.assignee_id))
 
-    page = fetch_page(session, statement, sort_columns=TASK_SORT_COLUMNS, query=query)
+    page = fetch_page(
+        session, statement, sort_columns=TASK_SORT_COLUMNS, query=query, has_sort_index=False
+    )
     return TaskPage(
         items=build_task_responses(session, access, page.items),
         next_cursor=page.next_cursor,

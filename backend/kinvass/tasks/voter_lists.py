@@ -8,6 +8,7 @@ from sqlalchemy.orm import Session
 
 from kinvass.clock import get_now
 from kinvass.outreach.ended_permissions import record_ended_permissions
+from kinvass.statements import match_any_id
 from kinvass.tasks.addresses import parse_address
 from kinvass.tasks.doors import Door, group_into_doors, split_doors
 from kinvass.tasks.models import AssignmentStatus, Task, TaskAssignment, TaskVoter
@@ -35,7 +36,7 @@ def replace_voters(session: Session, *, task: Task, voter_ids: Collection[UUID])
     )
     previous_assignee_ids = {row.voter_id: row.assignee_id for row in deleted_rows}
     rows: list[dict[str, object]] = []
-    for door_index, door in enumerate(_load_doors(session, Voter.id.in_(voter_ids))):
+    for door_index, door in enumerate(_load_doors(session, match_any_id(Voter.id, voter_ids))):
         for voter_id in door.voter_ids:
             rows.append(
                 {
@@ -48,7 +49,7 @@ def replace_voters(session: Session, *, task: Task, voter_ids: Collection[UUID])
                 }
             )
     if rows:
-        session.execute(insert(TaskVoter).execution_options(render_nulls=True), rows)
+        session.connection().execute(insert(TaskVoter), rows)
 
 
 def distribute_voters(session: Session, *, task: Task) -> None:
@@ -108,7 +109,9 @@ def _split_uncompleted_voters(
     for assignee_id, door_list in zip(assignee_ids, door_lists, strict=True):
         doors = [*doors_by_assignee[assignee_id], *door_list]
         voter_ids = [voter_id for door in doors for voter_id in door.voter_ids]
-        _set_assignee(session, task, TaskVoter.voter_id.in_(voter_ids), assignee_id=assignee_id)
+        _set_assignee(
+            session, task, match_any_id(TaskVoter.voter_id, voter_ids), assignee_id=assignee_id
+        )
 
 
 def _load_doors(session: Session, condition: ColumnElement[bool]) -> list[Door]:

@@ -3,7 +3,7 @@
 from collections import defaultdict
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Uuid, and_, any_, func, literal, select, update
+from sqlalchemy import ColumnElement, and_, func, literal, select, update
 from sqlalchemy.orm import Session
 
 from kinvass.access import (
@@ -20,6 +20,7 @@ from kinvass.events.schemas import EventTopic
 from kinvass.notifications.delivery import notify_users
 from kinvass.notifications.models import NotificationType
 from kinvass.outreach.ended_permissions import record_ended_permissions
+from kinvass.statements import match_any_id
 from kinvass.voters.access import get_voter_election_id, load_voter, lock_voter_access
 from kinvass.voters.events import publish_voter_event
 from kinvass.voters.filters import IS_CLAIMED
@@ -107,8 +108,7 @@ def _clear_claims(session: Session, condition: ColumnElement[bool]) -> dict[UUID
     rows = session.execute(
         claims.where(condition, IS_CLAIMED).with_for_update(key_share=True)
     ).all()
-    # One array parameter, because a statement takes at most 65,535 parameters.
-    is_locked = Voter.id == any_(literal([row.id for row in rows], ARRAY(Uuid)))
+    is_locked = match_any_id(Voter.id, [row.id for row in rows])
     voter_ids_by_holder = defaultdict(list)
     for row in rows:
         voter_ids_by_holder[row.claimed_by].append(row.id)

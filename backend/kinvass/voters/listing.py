@@ -8,11 +8,23 @@ the list probes only a short range of that index, and otherwise scans once and s
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, func, select, text, tuple_
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Select,
+    Uuid,
+    any_,
+    bindparam,
+    func,
+    select,
+    text,
+    tuple_,
+)
 from sqlalchemy.orm import Session
 
 from kinvass.access import get_election_access
 from kinvass.pagination import count_rows, decode_cursor, encode_cursor
+from kinvass.statements import list_response_columns
 from kinvass.voters.filters import build_voter_condition
 from kinvass.voters.models import Voter
 from kinvass.voters.schemas import (
@@ -27,15 +39,18 @@ SORT_COLUMNS = (Voter.sort_name, Voter.id)
 PROBED_ROWS_PER_ITEM = 20
 # A wrong column mapping can give every voter a precinct of their own.
 MAX_PRECINCTS = 5000
+SELECT_SUMMARIES = (
+    select(*list_response_columns(Voter, VoterSummary), Voter.sort_name)
+    .where(Voter.id == any_(bindparam("voter_ids", type_=ARRAY(Uuid))))
+    .order_by(*SORT_COLUMNS)
+)
 
 
 def list_voters(session: Session, *, user_id: UUID, query: VoterListQuery) -> VoterPage:
     access = get_election_access(session, user_id=user_id, election_id=query.election_id)
     condition = build_voter_condition(access, query)
     voter_ids, total_count = _find_page_ids(session, condition=condition, query=query)
-    voters = session.scalars(
-        select(Voter).where(Voter.id.in_(voter_ids[: query.limit])).order_by(*SORT_COLUMNS)
-    ).all()
+    voters = session.execute(SELECT_SUMMARIES, {"voter_ids": voter_ids[: query.limit]}).all()
     has_next_page = len(voter_ids) > query.limit and len(voters) > 0
     return VoterPage(
         items=[VoterSummary.model_validate(voter) for voter in voters],

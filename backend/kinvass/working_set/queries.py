@@ -71,6 +71,7 @@ SOURCES = union_all(
     SELECT_MATCHES.add_columns(literal(MATCH_RANK), null()),
     SELECT_CLAIMS_AND_FOLLOW_UPS.add_columns(literal(CLAIM_RANK), null()),
 ).subquery()
+SELECT_EXCEEDS_TASK_LIMIT = select(SELECT_TASK_VOTERS.offset(MAX_TASK_VOTERS).exists())
 SELECT_OMITTED_VOTER_COUNT = select(func.count()).select_from(
     except_(SELECT_TASK_VOTERS, select(SOURCES.c.voter_id)).subquery()
 )
@@ -82,6 +83,13 @@ def is_in_working_set(session: Session, *, user_id: UUID, voter: Voter) -> bool:
         return True
     parameters = {"user_id": user_id, "voter_id": voter.id}
     return bool(session.scalar(SELECT_IS_MATCHED_OR_ASSIGNED, parameters))
+
+
+def count_omitted_voters(session: Session, *, user_id: UUID) -> int:
+    """Return the number of task voters that MAX_TASK_VOTERS excludes from the working set."""
+    if not session.scalar(SELECT_EXCEEDS_TASK_LIMIT, {"user_id": user_id}):
+        return 0
+    return session.scalars(SELECT_OMITTED_VOTER_COUNT, {"user_id": user_id}).one()
 
 
 @cache

@@ -6,7 +6,7 @@ from sqlalchemy.orm import Bundle, Session
 
 from kinvass.pagination import fetch_page
 from kinvass.working_set.items import build_items
-from kinvass.working_set.queries import SELECT_OMITTED_VOTER_COUNT, SOURCES, select_version
+from kinvass.working_set.queries import SOURCES, count_omitted_voters, select_version
 from kinvass.working_set.schemas import WorkingSetPage, WorkingSetQuery
 
 # Paging these IDs needs no join. With poor statistics, a join can rebuild SOURCES for every voter.
@@ -29,9 +29,7 @@ def get_working_set(session: Session, *, user_id: UUID, query: WorkingSetQuery) 
     else:
         page = _fetch_voter_page(session, user_id, query)
     page.version = version
-    page.omitted_voter_count = session.scalars(
-        SELECT_OMITTED_VOTER_COUNT, {"user_id": user_id}
-    ).one()
+    page.omitted_voter_count = count_omitted_voters(session, user_id=user_id)
     return page
 
 
@@ -39,7 +37,13 @@ def _fetch_voter_page(session: Session, user_id: UUID, query: WorkingSetQuery) -
     statement = SELECT_RANKED_VOTERS.params(user_id=user_id)
     if query.voter_id:
         statement = statement.where(RANKED_VOTERS.c.voter_id.in_(query.voter_id))
-    page = fetch_page(session, statement, sort_columns=[RANKED_VOTERS.c.voter_id], query=query)
+    page = fetch_page(
+        session,
+        statement,
+        sort_columns=[RANKED_VOTERS.c.voter_id],
+        query=query,
+        has_sort_index=False,
+    )
     return WorkingSetPage(
         items=build_items(session, user_id=user_id, ranks_by_voter_id=dict(page.items)),
         next_cursor=page.next_cursor,
