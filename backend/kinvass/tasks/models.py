@@ -2,7 +2,7 @@ from datetime import date, datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import Double, ForeignKey, UniqueConstraint, case, extract, func
+from sqlalchemy import Double, ForeignKey, Index, UniqueConstraint, case, extract, func
 from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
 from kinvass.accounts.models import User
@@ -97,6 +97,7 @@ class TaskAssignment(Base):
 
 class TaskVoter(Base):
     __tablename__ = "task_voters"
+    __table_args__ = (Index(None, "task_id", "sort_index"),)
 
     task_id: Mapped[UUID] = mapped_column(ForeignKey(Task.id, ondelete="CASCADE"), primary_key=True)
     voter_id: Mapped[UUID] = mapped_column(

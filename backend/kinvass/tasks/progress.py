@@ -4,7 +4,7 @@ from collections import Counter
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, case, exists, false, func, or_, select, true
+from sqlalchemy import Uuid, and_, bindparam, case, exists, false, func, or_, select, true
 from sqlalchemy.orm import Session
 
 from kinvass.access import CampaignAccess
@@ -18,13 +18,11 @@ from kinvass.tasks.schemas import AssignmentResponse, TaskFields, TaskResponse
 from kinvass.voters.filters import IS_DO_NOT_CONTACT
 from kinvass.voters.models import Voter
 
-# OFFSET 0 forces an index lookup per voter. Otherwise PostgreSQL may hash every campaign's entries.
-IS_VOTER_COMPLETED = (
-    select(Outreach.voter_id)
-    .filter_by(task_id=TaskVoter.task_id, voter_id=TaskVoter.voter_id, voided_at=None)
-    .offset(0)
-    .exists()
+SELECT_COMPLETING_ENTRIES = select(Outreach.voter_id).filter_by(
+    task_id=TaskVoter.task_id, voter_id=TaskVoter.voter_id, voided_at=None
 )
+# OFFSET 0 forces an index lookup per voter. Otherwise PostgreSQL may hash every campaign's entries.
+IS_VOTER_COMPLETED = SELECT_COMPLETING_ENTRIES.offset(0).exists()
 # A restriction follows the person, but must not change the totals of an election that had closed.
 IS_ELECTION_CLOSED_EARLIER = (
     exists()
@@ -39,11 +37,17 @@ IS_VOTER_CONTACTABLE = (
 )
 # A voter who has voted or must not be contacted leaves the list, unless already completed.
 IS_VOTER_LISTED = or_(IS_VOTER_COMPLETED, IS_VOTER_CONTACTABLE)
-# True if completed, false if remaining, and NULL if not listed. CASE runs each lookup at most once.
-COMPLETION = case((IS_VOTER_COMPLETED, true()), (IS_VOTER_CONTACTABLE, false())).label("completion")
+
+TASK_IDS = bindparam("task_ids", type_=Uuid())
+# True if completed, false if remaining, and NULL if not listed. Naming the tasks lets PostgreSQL
+# hash their entries, which is faster than a lookup per voter.
+COMPLETION = case(
+    (SELECT_COMPLETING_ENTRIES.where(Outreach.task_id.in_(TASK_IDS)).exists(), true()),
+    (IS_VOTER_CONTACTABLE, false()),
+).label("completion")
 SELECT_PROGRESS = (
     select(TaskVoter.task_id, TaskVoter.assignee_id, COMPLETION, func.count())
-    .where(TaskVoter.task_id.in_(bindparam("task_ids")))
+    .where(TaskVoter.task_id.in_(TASK_IDS))
     .group_by(TaskVoter.task_id, TaskVoter.assignee_id, "completion")
 )
 
