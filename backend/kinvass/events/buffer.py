@@ -22,6 +22,10 @@ class EventBuffer:
     def __init__(self) -> None:
         self._pending_events: dict[tuple[EventTopic, UUID | None], _PendingEvent] = {}
 
+    @property
+    def is_empty(self) -> bool:
+        return not self._pending_events
+
     def add_event(self, event: Event, *, due_at: float, is_own: bool) -> None:
         key = (event.topic, event.campaign_id)
         pending = self._pending_events.get(key)

@@ -1,5 +1,6 @@
 """Routing of events to this process's WebSockets. Times are `time.monotonic` values."""
 
+import asyncio
 import random
 import time
 from dataclasses import dataclass, field
@@ -29,6 +30,12 @@ class Subscriber:
     # When to send a ReadyMessage; None if none is pending.
     ready_at: float | None = None
     buffer: EventBuffer = field(default_factory=EventBuffer)
+    # Set whenever the subscriber gains work, so that an idle socket needs no polling.
+    wakeup: asyncio.Event = field(default_factory=asyncio.Event)
+
+    @property
+    def is_idle(self) -> bool:
+        return self.buffer.is_empty and self.ready_at is None and not self.needs_authorization
 
     def get_addresses(self) -> list[Address]:
         return [self.user_id, *self.roles_by_campaign_id.items()]
@@ -36,6 +43,7 @@ class Subscriber:
     def enqueue_event(self, envelope: EventEnvelope, *, due_at: float) -> None:
         is_own = envelope.origin_session_id == self.user_session_id
         self.buffer.add_event(envelope.event, due_at=due_at, is_own=is_own)
+        self.wakeup.set()
 
     def pop_permitted_events(self, now: float) -> list[ClientEvent]:
         """A former member receives only the CAMPAIGNS event that reports the end of access."""
@@ -96,6 +104,7 @@ class EventHub:
     def _schedule_ready_message(self, subscriber: Subscriber) -> None:
         now = time.monotonic()
         subscriber.ready_at = min(max(now, self._next_ready_at), now + MAX_SPREAD_SECONDS)
+        subscriber.wakeup.set()
         self._next_ready_at = subscriber.ready_at + 1 / CLIENTS_PER_SECOND
 
     def _find_recipients(self, envelope: EventEnvelope) -> set[Subscriber]:

@@ -2,6 +2,7 @@
 
 import asyncio
 import time
+from contextlib import suppress
 from dataclasses import dataclass
 from uuid import UUID
 
@@ -19,7 +20,8 @@ from kinvass.events.hub import EventHub, Subscriber
 from kinvass.events.schemas import AuthenticationMessage, EventsMessage, ReadyMessage
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
-FLUSH_INTERVAL_SECONDS = 0.5
+# Events that arrive within this interval share a message.
+FLUSH_INTERVAL_SECONDS = 0.25
 # JavaScript cannot observe WebSocket pings, so the app needs messages to detect a dead socket.
 HEARTBEAT_INTERVAL_SECONDS = 20
 
@@ -40,6 +42,7 @@ class EventStream:
         # Roles are loaded after subscribing, so that a concurrent removal is not missed.
         self.hub.add_subscriber(subscriber)
         disconnection = asyncio.create_task(self.websocket.receive())
+        disconnection.add_done_callback(lambda _: subscriber.wakeup.set())
         try:
             await self._send_messages(subscriber, token, disconnection)
         finally:
@@ -57,6 +60,7 @@ class EventStream:
     ) -> None:
         last_sent_at = time.monotonic()
         while not disconnection.done():
+            subscriber.wakeup.clear()
             while subscriber.needs_authorization:
                 await self._authorize_subscriber(subscriber, token)
 
@@ -68,6 +72,11 @@ class EventStream:
             if events or now - last_sent_at >= HEARTBEAT_INTERVAL_SECONDS:
                 last_sent_at = now
                 await self._send_message(EventsMessage(events=events))
+            if subscriber.is_idle:
+                heartbeat_delay = last_sent_at + HEARTBEAT_INTERVAL_SECONDS - now
+                with suppress(TimeoutError):
+                    async with asyncio.timeout(heartbeat_delay):
+                        await subscriber.wakeup.wait()
             await asyncio.sleep(FLUSH_INTERVAL_SECONDS)
 
     async def _send_message(self, message: ReadyMessage | EventsMessage) -> None:
