@@ -1,16 +1,28 @@
 """Lookup of the stored voters to which the rows of a file can refer."""
 
-from collections.abc import Iterable
+from collections.abc import Collection, Iterable
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, case, exists, func, or_, select
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    SQLColumnExpression,
+    case,
+    exists,
+    false,
+    func,
+    or_,
+    select,
+)
 from sqlalchemy.orm import Session
 
 from kinvass.elections.models import Election
 from kinvass.imports.voter_rows import VoterFields, VoterRow
+from kinvass.voters.identity import extract_sort_name
 from kinvass.voters.models import Voter
 
+MAX_INDEX_LOOKUP_COUNT = 100
 # `search_text` is " <sort_name> <normalized address> <phone_e164>", and only a phone has a "+".
 NORMALIZED_ADDRESS = func.btrim(
     func.substr(func.split_part(Voter.search_text, "+", 1), func.length(Voter.sort_name) + 2)
@@ -32,9 +44,11 @@ class StoredVoter(NamedTuple):
 
 
 def match_any_text(
-    column: SQLColumnExpression[str | None], texts: Iterable[str]
+    column: SQLColumnExpression[str | None], texts: Collection[str]
 ) -> ColumnElement[bool]:
     """Return `column IN texts` for up to 50,000 `texts` without line breaks."""
+    if len(texts) <= MAX_INDEX_LOOKUP_COUNT:
+        return column.in_(texts) if texts else false()
     # psycopg sends one string much faster than an array. IS TRUE makes PostgreSQL hash the values
     # instead of planning a join, which is quadratic when the election has no statistics yet.
     return column.in_(select(func.unnest(func.string_to_array("\n".join(texts), "\n")))).is_(True)
@@ -72,7 +86,7 @@ def load_stored_voters(
 
 
 def lock_stored_voters(
-    session: Session, *, election_id: UUID, person_keys: Iterable[str]
+    session: Session, *, election_id: UUID, person_keys: Collection[str]
 ) -> list[StoredVoter]:
     statement = _select_by_key(election_id, person_keys).order_by(Voter.id)
     return _fetch_voters(session, statement.with_for_update(key_share=True))
@@ -80,11 +94,13 @@ def lock_stored_voters(
 
 def _build_candidate_condition(rows: list[VoterRow]) -> ColumnElement[bool]:
     name_keys = [row.fields.build_key(external_id=None) for row in rows]
+    # NAME_KEY implies this condition, which has an index and is cheaper in a scan.
+    has_name = match_any_text(Voter.sort_name, {extract_sort_name(key) for key in name_keys})
     external_ids = filter(None, [row.fields.external_id for row in rows])
     return or_(
         match_any_text(Voter.person_key, {*name_keys, *(row.person_key for row in rows)}),
         match_unpadded_ids(external_ids),
-        match_any_text(NAME_KEY, name_keys),
+        has_name & match_any_text(NAME_KEY, name_keys),
     )
 
 
@@ -95,7 +111,7 @@ def _select_voters(election_id: UUID) -> Select[*tuple[Any, ...]]:
     )
 
 
-def _select_by_key(election_id: UUID, person_keys: Iterable[str]) -> Select[*tuple[Any, ...]]:
+def _select_by_key(election_id: UUID, person_keys: Collection[str]) -> Select[*tuple[Any, ...]]:
     return _select_voters(election_id).where(
         Voter.election_id == election_id, match_any_text(Voter.person_key, person_keys)
     )

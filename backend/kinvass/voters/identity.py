@@ -36,6 +36,11 @@ def build_person_key(
     return f"name:{normalize_text(f'{last_name} {first_name}')}|{qualifier}"
 
 
+def extract_sort_name(name_key: str) -> str:
+    """Return the `sort_name` part of a person key that was built without an ID."""
+    return name_key.removeprefix("name:").partition("|")[0]
+
+
 def derive_columns(
     *, first_name: str, last_name: str, address_line: str | None, phone_e164: str | None
 ) -> DerivedColumns:
