@@ -3,7 +3,7 @@ const DEPENDENT_TAGS = {
     accounts: ["members"],
     campaigns: ["dashboard", "notifications", "reminders"],
     elections: ["campaigns", "dashboard", "matches", "members", "reminders", "tasks", "voters"],
-    imports: ["campaigns", "dashboard", "matches", "tasks", "voters"],
+    imports: ["dashboard", "matches", "tasks", "voters"],
     matches: ["dashboard", "members", "voters"],
     members: ["campaigns", "dashboard", "outreach", "tasks", "voters"],
     notifications: ["reminders"],

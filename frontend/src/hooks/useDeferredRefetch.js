@@ -4,7 +4,8 @@ import { refetchDeferralChanged } from "../store/outreachQueue/slice";
 
 /**
  * For a screen that records entries in series and shows only saved voters. While it is mounted, the
- * queries of the screens that it covers are refetched periodically instead of after each entry.
+ * queries of the screens that it covers are refetched periodically instead of after each entry
+ * and each live event about voters.
  */
 export const useDeferredRefetch = () => {
     const dispatch = useDispatch();

@@ -9,5 +9,8 @@ export const VOTER_TOPICS = ["outreach", "voters"];
  */
 export const liveEventReceived = createAction("liveUpdates/eventReceived");
 
+/** The refetch for a live event is left to the periodic one. See `useDeferredRefetch`. */
+export const liveRefetchDeferred = createAction("liveUpdates/refetchDeferred");
+
 /** The WebSocket is ready. Events from before this action may not have been received. */
 export const liveUpdatesConnected = createAction("liveUpdates/connected");

@@ -3,13 +3,21 @@ import { getAffectedTags } from "../../api/cacheTags";
 import { createBurstThrottle } from "../../utils/throttle";
 import { selectCurrentCampaign } from "../campaigns/slice";
 import { selectIsInBackground } from "../device/slice";
-import { liveEventReceived, liveUpdatesConnected, VOTER_TOPICS } from "./actions";
+import { selectIsRefetchDeferred } from "../outreachQueue/selectors";
+import {
+    liveEventReceived,
+    liveRefetchDeferred,
+    liveUpdatesConnected,
+    VOTER_TOPICS,
+} from "./actions";
 
 // The refetch intervals during a continuous stream of events.
 export const DEFAULT_REFETCH_INTERVAL_MS = 5000;
 export const VOTER_EVENT_REFETCH_INTERVAL_MS = 30_000;
 
 const VOTER_EVENT_LIST_TAGS = getAffectedTags(VOTER_TOPICS).filter((tag) => tag !== "dashboard");
+// The working set delivers what these topics change on a screen that shows only saved voters.
+const DEFERRABLE_TOPICS = [...VOTER_TOPICS, "imports"];
 
 /** Mutations, a change of campaign and a return to the foreground each refetch by themselves. */
 const isRefetchRedundant = (state, { campaignId, isOwn }) =>
@@ -41,7 +49,15 @@ export const registerInvalidationListeners = (startListening) => {
     startListening({
         actionCreator: liveEventReceived,
         effect: ({ payload: event }, { dispatch, getState }) => {
-            for (const { tags, intervalMs } of listInvalidations(getState(), event)) {
+            const state = getState();
+            const invalidations = listInvalidations(state, event);
+            const isDeferred =
+                selectIsRefetchDeferred(state) && DEFERRABLE_TOPICS.includes(event.topic);
+            if (isDeferred && invalidations.length > 0) {
+                dispatch(liveRefetchDeferred());
+                return;
+            }
+            for (const { tags, intervalMs } of invalidations) {
                 const key = tags.join();
                 throttlesByKey[key] ??= createBurstThrottle(() =>
                     dispatch(api.util.invalidateTags(tags)),

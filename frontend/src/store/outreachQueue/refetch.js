@@ -1,9 +1,12 @@
 /** Updates the cached responses after entries are synced, and then removes those entries. */
+import { isAnyOf } from "@reduxjs/toolkit";
 import { api } from "../../api";
 import { getAffectedTags } from "../../api/cacheTags";
 import { connectionRestored, selectIsOnline } from "../device/slice";
+import { liveRefetchDeferred } from "../liveUpdates/actions";
 import {
     selectFailedAttemptCount,
+    selectIsRefetchDeferred,
     selectNextSendableEntry,
     selectSyncedEntries,
 } from "./selectors";
@@ -14,7 +17,7 @@ export const MAX_REFETCH_DEFERRAL_MS = 120_000;
 // Longer than a request in flight plus its refetch can take.
 const SYNCED_ENTRY_RETENTION_MS = 30_000;
 
-const selectIsRefetchAllowed = (state) => !state.outreachQueue.isRefetchDeferred;
+const selectIsRefetchAllowed = (state) => !selectIsRefetchDeferred(state);
 
 const selectIsSenderIdle = (state) =>
     !selectNextSendableEntry(state) || selectFailedAttemptCount(state) > 0;
@@ -27,7 +30,7 @@ const waitForState = async ({ condition, getState }, predicate, timeoutMs) => {
 
 const refetchAfterSync = async (action, listenerApi) => {
     const { condition, delay, dispatch, getState, subscribe, unsubscribe } = listenerApi;
-    // One refetch covers every entry that is synced during the wait.
+    // One refetch covers every entry that is synced, and every event that is deferred, during the wait.
     unsubscribe();
     await waitForState(listenerApi, selectIsRefetchAllowed, MAX_REFETCH_DEFERRAL_MS);
     await waitForState(listenerApi, selectIsSenderIdle);
@@ -44,4 +47,7 @@ const refetchAfterSync = async (action, listenerApi) => {
 };
 
 export const registerRefetchListener = (startListening) =>
-    startListening({ actionCreator: entrySynced, effect: refetchAfterSync });
+    startListening({
+        matcher: isAnyOf(entrySynced, liveRefetchDeferred),
+        effect: refetchAfterSync,
+    });

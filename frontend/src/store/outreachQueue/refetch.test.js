@@ -2,6 +2,8 @@ import { buildDashboard } from "@kinvass/dev/testing/dashboard";
 import { acceptOutreach } from "@kinvass/dev/testing/outreach";
 import { createStoreDevice } from "@kinvass/dev/testing/testStore";
 import { api } from "../../api";
+import { campaignSelected } from "../campaigns/slice";
+import { liveEventReceived } from "../liveUpdates/actions";
 import { MAX_REFETCH_DEFERRAL_MS } from "./refetch";
 import { refetchDeferralChanged } from "./slice";
 
@@ -9,11 +11,16 @@ let device;
 
 const countDashboardRequests = () => device.fakeApi.getRequests("getDashboard").length;
 
+const receiveEvent = (topic) =>
+    device.dispatchAction(liveEventReceived({ topic, campaignId: "campaign-1", ids: [] }));
+
 beforeEach(async () => {
     device = createStoreDevice();
     acceptOutreach(device.fakeApi);
     device.fakeApi.setResponse("getDashboard", buildDashboard());
     await device.launchStore();
+    await device.dispatchAction(api.endpoints.listCampaigns.initiate());
+    await device.dispatchAction(campaignSelected("campaign-1"));
     await device.dispatchAction(api.endpoints.getDashboard.initiate({ campaignId: "campaign-1" }));
     device.fakeApi.requests.length = 0;
 });
@@ -34,6 +41,41 @@ describe("while the refetch is deferred", () => {
             await device.logOutreach();
             await jest.advanceTimersByTimeAsync(MAX_REFETCH_DEFERRAL_MS / entryCount);
         }
+
+        expect(countDashboardRequests()).toBe(1);
+    });
+
+    test.each(["outreach", "voters", "imports"])(
+        "refetches for a live %s event when the period ends",
+        async (topic) => {
+            await receiveEvent(topic);
+            expect(countDashboardRequests()).toBe(0);
+
+            await jest.advanceTimersByTimeAsync(MAX_REFETCH_DEFERRAL_MS);
+
+            expect(countDashboardRequests()).toBe(1);
+        },
+    );
+
+    test("refetches once for an entry and a live event of the same period", async () => {
+        await device.logOutreach();
+        await receiveEvent("imports");
+
+        await jest.advanceTimersByTimeAsync(2 * MAX_REFETCH_DEFERRAL_MS);
+
+        expect(countDashboardRequests()).toBe(1);
+    });
+
+    test("checks the working set without delay after an import", async () => {
+        await receiveEvent("imports");
+
+        await jest.advanceTimersByTimeAsync(1000);
+
+        expect(device.fakeApi.getRequests("getWorkingSet")).toHaveLength(1);
+    });
+
+    test("refetches at once for a live task event", async () => {
+        await receiveEvent("tasks");
 
         expect(countDashboardRequests()).toBe(1);
     });

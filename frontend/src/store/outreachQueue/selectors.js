@@ -21,6 +21,8 @@ export const selectUncountedEntries = createSelector(
         entries.filter((entry) => entry.syncState === "pending" || entry.syncedAt > receivedAtMs),
 );
 
+export const selectIsRefetchDeferred = (state) => state.outreachQueue.isRefetchDeferred;
+
 export const selectHeldClientIds = (state) => state.outreachQueue.heldClientIds;
 
 /** The pending entries that can no longer be undone. */

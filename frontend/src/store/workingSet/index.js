@@ -35,8 +35,9 @@ const isRelatedMutation = (action) =>
     !UNRELATED_MUTATIONS.includes(action.meta.arg.endpointName);
 
 const invalidateForLiveEvent = ({ payload: event }, { dispatch, getState }) => {
-    // The response to an entry or a void updates the voter.
-    if (event.isOwn && event.topic === "outreach") {
+    // This phone's own request has updated its voter. Further IDs are those of their household.
+    const isAboutOneVoter = event.topic === "voters" && event.ids.length === 1;
+    if (event.isOwn && (event.topic === "outreach" || isAboutOneVoter)) {
         return;
     }
     const state = getState();

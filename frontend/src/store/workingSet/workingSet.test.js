@@ -120,6 +120,16 @@ describe("updates", () => {
         expect(listSavedIds()).toEqual([]);
     });
 
+    test.each([
+        [0, ["voter-1"]],
+        [1, ["voter-1", "voter-2"]],
+    ])("sends %i requests for this phone's own event about %j", async (requestCount, ids) => {
+        await receiveEvent("voters", ids, { isOwn: true });
+        await jest.advanceTimersByTimeAsync(1000);
+
+        expect(device.fakeApi.getRequests("getWorkingSet")).toHaveLength(requestCount);
+    });
+
     test("sends one request for a burst of live events", async () => {
         for (const taskId of ["task-1", "task-2", "task-3"]) {
             await receiveEvent("tasks", [taskId]);
