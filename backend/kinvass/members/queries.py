@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, Subquery, and_, exists, func, select
+from sqlalchemy import CTE, ColumnElement, Select, and_, exists, func, select
 from sqlalchemy.orm import InstrumentedAttribute, aliased
 
 from kinvass.accounts.models import User
@@ -70,10 +70,12 @@ def select_members_with_counts(campaign_id: UUID) -> Select[*tuple[Any, ...]]:
 
 def _count_per_user(
     user_column: InstrumentedAttribute[Any], *conditions: ColumnElement[bool]
-) -> Subquery:
+) -> CTE:
+    # MATERIALIZED counts once. For a new campaign, PostgreSQL would otherwise count per member.
     return (
         select(user_column.label("user_id"), func.count().label("row_count"))
         .where(user_column.is_not(None), *conditions)
         .group_by(user_column)
-        .subquery()
+        .cte()
+        .prefix_with("MATERIALIZED")
     )

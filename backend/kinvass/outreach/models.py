@@ -2,7 +2,7 @@ from datetime import date, datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, SmallInteger, UniqueConstraint, func, select, text
+from sqlalchemy import ForeignKey, Index, SmallInteger, UniqueConstraint, func, select
 from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
 from kinvass.accounts.models import User
@@ -30,13 +30,9 @@ class Outreach(Base):
         Index(None, "voter_id", "occurred_at"),
         Index(None, "user_id", "occurred_at"),
         # The included columns let activity and task progress be counted from the indexes alone.
-        Index(
-            None,
-            "campaign_id",
-            "occurred_at",
-            postgresql_include=["user_id"],
-            postgresql_where=text("voided_at IS NULL"),
-        ),
+        # Do not make them partial: without statistics, PostgreSQL takes an index of unvoided
+        # entries for nearly empty, and reads all of it for each voter.
+        Index(None, "campaign_id", "occurred_at", postgresql_include=["user_id", "voided_at"]),
         Index(None, "task_id", "voter_id", postgresql_include=["voided_at"]),
     )
 

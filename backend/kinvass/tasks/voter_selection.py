@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, false, func, or_, select
+from sqlalchemy import ColumnElement, and_, false, func, or_, select, text
 from sqlalchemy.orm import Session
 
 from kinvass.access import ElectionAccess, get_election_access, require_manager
@@ -20,6 +20,10 @@ from kinvass.tasks.schemas import (
 )
 from kinvass.voters.filters import IS_CLAIMED, IS_CONTACTABLE, build_voter_condition
 from kinvass.voters.models import Voter
+
+# PostgreSQL hashes the voters of other tasks only if it expects them to fit in work_mem. Otherwise
+# it rereads all of them for each voter, which takes hours in a large election.
+RAISE_WORK_MEM = text("SET LOCAL work_mem = '512MB'")
 
 
 def preview_task_voters(
@@ -39,6 +43,7 @@ def preview_task_voters(
     )
     _require_voters_in_election(session, access, body)
 
+    session.execute(RAISE_WORK_MEM)
     is_reserved = _build_reserved_condition(access, body, body.task_id)
     is_listed = _build_listed_condition(body.task_id)
     is_match = _build_match_condition(access, body)
@@ -63,6 +68,7 @@ def resolve_voter_ids(
         _build_match_condition(access, selection), _build_listed_condition(task_id)
     )
     if not selection.includes_reserved_voters:
+        session.execute(RAISE_WORK_MEM)
         statement = statement.where(~_build_reserved_condition(access, selection, task_id))
     voter_ids = set(session.scalars(statement.limit(MAX_TASK_VOTERS + 1)))
 
