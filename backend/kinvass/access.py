@@ -13,6 +13,7 @@ from sqlalchemy import Select, bindparam, select
 from sqlalchemy.orm import Session
 
 from kinvass.campaigns.models import Campaign, Membership, MembershipStatus, Role
+from kinvass.database import DISABLE_STATEMENT_TIMEOUT
 from kinvass.elections.models import Election, ElectionStatus
 from kinvass.errors import ConflictError, ForbiddenError, NotFoundError
 
@@ -75,7 +76,7 @@ def get_campaign_access(session: Session, *, user_id: UUID, campaign_id: UUID) -
 def lock_campaign_access(session: Session, *, user_id: UUID, campaign_id: UUID) -> CampaignAccess:
     """Serialize the campaign's bulk writers and all changes to its members and elections."""
     get_campaign_access(session, user_id=user_id, campaign_id=campaign_id)
-    session.execute(LOCK_CAMPAIGN, {"campaign_id": campaign_id})
+    _lock_campaign(session, campaign_id)
     return get_campaign_access(session, user_id=user_id, campaign_id=campaign_id)
 
 
@@ -103,7 +104,7 @@ def lock_bulk_access(session: Session, *, user_id: UUID, election_id: UUID) -> E
     """Admit a manager who writes many rows of an unclosed election, one at a time per campaign."""
     access = get_election_access(session, user_id=user_id, election_id=election_id)
     require_manager(access)
-    session.execute(LOCK_CAMPAIGN, {"campaign_id": access.campaign.id})
+    _lock_campaign(session, access.campaign.id)
     access = get_election_access(session, user_id=user_id, election_id=election_id)
     require_manager(access)
     require_unclosed_election(access.election)
@@ -125,6 +126,12 @@ def require_unclosed_election(election: Election) -> None:
         raise ConflictError(
             "This election is closed, so it can't be changed.", error_code="election_closed"
         )
+
+
+def _lock_campaign(session: Session, campaign_id: UUID) -> None:
+    # The holder can copy or delete every voter of the campaign in one statement.
+    session.execute(DISABLE_STATEMENT_TIMEOUT)
+    session.execute(LOCK_CAMPAIGN, {"campaign_id": campaign_id})
 
 
 def _load_election_access(

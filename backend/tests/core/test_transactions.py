@@ -1,9 +1,11 @@
 from fastapi.testclient import TestClient
-from sqlalchemy import event, select
+from sqlalchemy import event, select, text
 
 from kinvass import database
+from kinvass.access import lock_bulk_access
 from kinvass.campaigns.models import Campaign
 from kinvass.main import create_app
+from kinvass.voters.models import Voter
 from tests.support.concurrency import run_concurrently
 
 
@@ -39,6 +41,26 @@ def test_lock_timeout_returns_503(team, builder, settings, monkeypatch):
         response = post_election(team, TestClient(create_app(settings)))
 
     assert response.status_code == 503
+
+
+def test_statement_timeout_returns_503(team, builder, settings, monkeypatch):
+    monkeypatch.setattr(database, "STATEMENT_TIMEOUT_MS", 500)
+    monkeypatch.setattr(database, "LOCK_TIMEOUT_MS", 0)
+    voter = team.add_voter()
+    team.volunteer.client = TestClient(create_app(settings))
+
+    with builder.begin_session() as session:
+        session.execute(select(Voter.id).filter_by(id=voter.id).with_for_update())
+        response = team.volunteer.post(f"/voters/{voter.id}/claim")
+
+    assert response.status_code == 503
+
+
+def test_bulk_writer_has_no_statement_timeout(team, builder):
+    with builder.begin_session() as session:
+        lock_bulk_access(session, user_id=team.manager.id, election_id=team.election.id)
+
+        assert session.scalar(text("SHOW statement_timeout")) == "0"
 
 
 def test_200_simultaneous_requests_all_succeed(team):
