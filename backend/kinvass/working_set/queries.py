@@ -98,11 +98,9 @@ def select_version() -> Select[str]:
 
     It excludes the figures that the user's own entries change: the device applies those itself.
     """
-    other_entry_count = select(func.count()).where(
-        Outreach.voter_id == Voter.id,
-        Outreach.user_id.is_distinct_from(USER_ID),
-        Outreach.voided_at.is_(None),
-    )
+    other_entry_count = func.count().filter(Outreach.user_id.is_distinct_from(USER_ID))
+    void_count = func.count(Outreach.voided_at)
+    change_count = select(other_entry_count + void_count).where(Outreach.voter_id == Voter.id)
     voter_text = func.concat_ws(
         "|",
         *SOURCES.c,
@@ -119,7 +117,7 @@ def select_version() -> Select[str]:
         Voter.has_voted,
         Voter.do_not_contact_reason,
         Voter.phone_restriction,
-        other_entry_count.scalar_subquery(),
+        change_count.scalar_subquery(),
     )
     delimiter = aggregate_order_by(literal("\n"), SOURCES.c.rank, SOURCES.c.voter_id)
     set_text = func.coalesce(func.string_agg(voter_text, delimiter), "")

@@ -175,6 +175,15 @@ def test_known_version_skips_download_after_own_entry(team):
     assert (page["isUnchanged"], page["items"]) == (True, [])
 
 
+def test_version_changes_when_a_manager_voids_own_entry(team):
+    entry = post_outreach(team.volunteer, add_task_voter(team)).json()
+    version = get_page(team)["version"]
+
+    team.manager.post(f"/outreach/{entry['id']}/void").raise_for_status()
+
+    assert not get_page(team, knownVersion=version)["isUnchanged"]
+
+
 CHANGES = {
     "new task": lambda team, _: add_task_voter(team),
     "voted": lambda team, voter: team.builder.update_row(voter, has_voted=True),
