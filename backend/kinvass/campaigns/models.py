@@ -46,5 +46,7 @@ class Membership(Base):
     role: Mapped[Role]
     status: Mapped[MembershipStatus] = mapped_column(default=MembershipStatus.ACTIVE)
     joined_at: Mapped[CreationTime]
+    # The idempotency key of the request with which this member created the campaign.
+    client_id: Mapped[str | None]
 
     user: Mapped[User] = relationship()

@@ -8,6 +8,7 @@ from kinvass import offboarding
 from kinvass.accounts.dependencies import CurrentUserId
 from kinvass.campaigns import invitations, service
 from kinvass.campaigns.schemas import (
+    CampaignCreateRequest,
     CampaignDeletionQuery,
     CampaignListResponse,
     CampaignRequest,
@@ -28,8 +29,9 @@ def list_campaigns(session: SessionDependency, user_id: CurrentUserId) -> Campai
 
 @router.post("/campaigns", status_code=HTTPStatus.CREATED)
 def create_campaign(
-    session: SessionDependency, user_id: CurrentUserId, body: CampaignRequest
+    session: SessionDependency, user_id: CurrentUserId, body: CampaignCreateRequest
 ) -> CampaignResponse:
+    """A replayed `clientId` updates and returns the campaign that it created."""
     access = service.create_campaign(session, user_id=user_id, body=body)
     return service.build_campaign_response(session, access)
 

@@ -8,7 +8,7 @@ from pydantic import AfterValidator, Field
 from kinvass.campaigns.invite_codes import parse_invite_code
 from kinvass.campaigns.models import Role
 from kinvass.elections.schemas import ElectionResponse
-from kinvass.schema_base import Name, RequestModel, ResponseModel
+from kinvass.schema_base import ClientId, Name, RequestModel, ResponseModel
 
 # Includes aliases such as Asia/Calcutta. Intl.DateTimeFormat rejects the first two excluded names,
 # and PostgreSQL reads the others as fixed offsets without daylight saving time.
@@ -31,6 +31,10 @@ class CampaignRequest(RequestModel):
     name: Name
     region_code: Annotated[str, AfterValidator(_validate_region_code)]
     time_zone: Annotated[str, AfterValidator(_validate_time_zone)]
+
+
+class CampaignCreateRequest(CampaignRequest):
+    client_id: ClientId | None = None
 
 
 class JoinRequest(RequestModel):

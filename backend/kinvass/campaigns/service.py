@@ -8,6 +8,7 @@ from kinvass.campaigns.invite_codes import generate_invite_code
 from kinvass.campaigns.locks import lock_user_against_deletion
 from kinvass.campaigns.models import Campaign, Membership, MembershipStatus, Role
 from kinvass.campaigns.schemas import (
+    CampaignCreateRequest,
     CampaignListResponse,
     CampaignRequest,
     CampaignResponse,
@@ -38,14 +39,29 @@ def list_campaigns(session: Session, *, user_id: UUID) -> CampaignListResponse:
     return response
 
 
-def create_campaign(session: Session, *, user_id: UUID, body: CampaignRequest) -> CampaignAccess:
+def create_campaign(
+    session: Session, *, user_id: UUID, body: CampaignCreateRequest
+) -> CampaignAccess:
+    # The lock also makes a concurrent replay wait, and then find the campaign.
     lock_user_against_deletion(session, user_id=user_id)
+    replayed_campaign_id = body.client_id and session.scalar(
+        select(Membership.campaign_id).filter_by(user_id=user_id, client_id=body.client_id)
+    )
+    if replayed_campaign_id:
+        return update_campaign(
+            session, user_id=user_id, campaign_id=replayed_campaign_id, body=body
+        )
+
     campaign = Campaign(
-        **body.model_dump(), invite_code=generate_invite_code(session), created_by=user_id
+        **body.model_dump(exclude={"client_id"}),
+        invite_code=generate_invite_code(session),
+        created_by=user_id,
     )
     session.add(campaign)
     session.flush()
-    membership = Membership(campaign_id=campaign.id, user_id=user_id, role=Role.MANAGER)
+    membership = Membership(
+        campaign_id=campaign.id, user_id=user_id, role=Role.MANAGER, client_id=body.client_id
+    )
     session.add(membership)
     publish_user_event(session, user_id=user_id, topic=EventTopic.CAMPAIGNS)
     return CampaignAccess(campaign, membership)

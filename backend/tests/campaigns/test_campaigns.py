@@ -9,6 +9,7 @@ from kinvass.outreach.models import Outreach
 from kinvass.tasks.models import Task
 from kinvass.voters.models import Voter
 from tests.support.builders import Team
+from tests.support.concurrency import run_concurrently
 from tests.support.members import get_only_campaign
 
 CAMPAIGN_BODY = {"name": "Library Bond", "regionCode": "CA", "timeZone": "America/Toronto"}
@@ -26,6 +27,29 @@ def test_creator_becomes_manager(builder):
     response = create_campaign(builder.create_actor())
 
     assert (response.status_code, response.json()["role"]) == (201, "manager")
+
+
+def test_concurrent_replays_create_one_campaign(builder):
+    actor = builder.create_actor()
+
+    responses = run_concurrently([lambda: create_campaign(actor, clientId="form-1")] * 8)
+
+    assert {response.json()["id"] for response in responses} == {get_only_campaign(actor)["id"]}
+
+
+def test_replay_applies_an_edited_name(builder):
+    actor = builder.create_actor()
+    create_campaign(actor, clientId="form-1")
+
+    create_campaign(actor, clientId="form-1", name="School Bond")
+
+    assert get_only_campaign(actor)["name"] == "School Bond"
+
+
+def test_client_id_of_another_user_creates_a_campaign(builder):
+    first, second = (create_campaign(builder.create_actor(), clientId="form-1") for _ in range(2))
+
+    assert first.json()["id"] != second.json()["id"]
 
 
 def test_invite_codes_have_six_unambiguous_characters(builder):

@@ -12,10 +12,12 @@ import RegionFields from "./RegionFields";
 
 /** Creates a campaign, or edits the one with `route.params.campaignId`. */
 const CampaignFormScreen = ({ navigation, route }) => {
-    const { haptics, locale } = useServices();
+    const { crypto, haptics, locale } = useServices();
     const campaign = useSelector(selectCampaigns)?.find(
         ({ id }) => id === route.params?.campaignId,
     );
+    // The key prevents a second campaign when a request is repeated after a lost response.
+    const [clientId] = useState(() => crypto.createUuid());
     const [createCampaign] = useCreateCampaignMutation();
     const [updateCampaign] = useUpdateCampaignMutation();
     const [deviceSettings] = useState(() =>
@@ -35,7 +37,9 @@ const CampaignFormScreen = ({ navigation, route }) => {
                 navigation.goBack();
             } else {
                 // The store selects the new campaign, which replaces this screen with its tabs.
-                await createCampaign({ campaignRequest }).unwrap();
+                await createCampaign({
+                    campaignCreateRequest: { ...campaignRequest, clientId },
+                }).unwrap();
             }
             haptics.signalSuccess();
         },
