@@ -18,13 +18,13 @@ def create_alembic_config(database_url):
 
 
 @contextmanager
-def create_temporary_database():
-    """Yield the URL of a new, migrated database, and drop it afterwards."""
+def create_temporary_database(revision="head"):
+    """Yield the URL of a new database at `revision`, and drop it afterwards."""
     database_name = f"kinvass_test_{uuid4().hex}"
     _execute_on_server(f"CREATE DATABASE {database_name} TEMPLATE template0 ENCODING 'UTF8'")
     try:
         database_url = SERVER_URL.set(database=database_name).render_as_string(hide_password=False)
-        command.upgrade(create_alembic_config(database_url), "head")
+        command.upgrade(create_alembic_config(database_url), revision)
         yield database_url
     finally:
         _execute_on_server(f"DROP DATABASE {database_name} WITH (FORCE)")
