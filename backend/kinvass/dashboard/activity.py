@@ -1,9 +1,12 @@
 """A campaign's outreach in the last 7 days, by day and by member."""
 
 from datetime import datetime, timedelta
+from itertools import pairwise
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import Select, func, select
+from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.orm import Session
 
 from kinvass.accounts.models import User
@@ -19,47 +22,49 @@ LEADERBOARD_SIZE = 10
 def get_recent_activity(session: Session, *, campaign: Campaign) -> RecentActivity:
     today = get_today(campaign.time_zone)
     days = [today - timedelta(days=offset) for offset in reversed(range(ACTIVITY_DAY_COUNT))]
-    day_starts = [get_day_start(day, campaign.time_zone) for day in days]
-    # Counting seven ranges of the index is much faster than grouping the entries by day.
-    day_ends = [get_day_start(day + timedelta(days=1), campaign.time_zone) for day in days]
-    day_counts = [
-        _select_entry_count(campaign.id, start).where(Outreach.occurred_at < end).scalar_subquery()
-        for start, end in zip(day_starts, day_ends, strict=True)
-    ]
-    counts = session.execute(select(*day_counts)).one()
+    tomorrow = today + timedelta(days=1)
+    day_boundaries = [get_day_start(day, campaign.time_zone) for day in [*days, tomorrow]]
+    rows = session.execute(_select_counts_by_user(campaign.id, day_boundaries)).all()
+
+    day_counts_by_user = [row.day_counts for row in rows]
+    member_rows = [row for row in rows if row.display_name is not None]
     return RecentActivity(
         days=[
-            DailyOutreach(day=day, outreach_count=count)
-            for day, count in zip(days, counts, strict=True)
+            DailyOutreach(
+                day=day, outreach_count=sum(counts[index] for counts in day_counts_by_user)
+            )
+            for index, day in enumerate(days)
         ],
-        leaderboard=_build_leaderboard(session, campaign.id, day_starts[0]),
+        leaderboard=[LeaderboardRow.model_validate(row) for row in member_rows[:LEADERBOARD_SIZE]],
     )
 
 
-def _select_entry_count(campaign_id: UUID, since: datetime) -> Select[int]:
-    return select(func.count().label("outreach_count")).where(
-        Outreach.campaign_id == campaign_id,
-        Outreach.occurred_at >= since,
-        Outreach.voided_at.is_(None),
-    )
-
-
-def _build_leaderboard(
-    session: Session, campaign_id: UUID, since: datetime
-) -> list[LeaderboardRow]:
+def _select_counts_by_user(
+    campaign_id: UUID, day_boundaries: list[datetime]
+) -> Select[*tuple[Any, ...]]:
+    """Select the most active user first. `display_name` is NULL for a former member."""
+    # A filtered count for each day is much faster than grouping the entries by day.
+    day_counts = [
+        func.count().filter(Outreach.occurred_at >= start, Outreach.occurred_at < end)
+        for start, end in pairwise(day_boundaries)
+    ]
     counts = (
-        _select_entry_count(campaign_id, since)
-        .add_columns(Outreach.user_id)
+        select(
+            Outreach.user_id,
+            func.count().label("outreach_count"),
+            array(day_counts).label("day_counts"),
+        )
+        .filter_by(campaign_id=campaign_id, voided_at=None)
+        .where(Outreach.occurred_at >= day_boundaries[0])
         .group_by(Outreach.user_id)
-        .cte()
-        .prefix_with("MATERIALIZED")
+        .subquery()
     )
-    rows = session.execute(
-        select(counts, User.display_name)
-        .join_from(counts, User, User.id == counts.c.user_id)
-        .join(Membership, Membership.user_id == User.id)
-        .where(Membership.campaign_id == campaign_id, Membership.status == MembershipStatus.ACTIVE)
-        .order_by(counts.c.outreach_count.desc(), User.display_name)
-        .limit(LEADERBOARD_SIZE)
+    display_name = (
+        select(User.display_name)
+        .join(Membership)
+        .filter_by(
+            campaign_id=campaign_id, user_id=counts.c.user_id, status=MembershipStatus.ACTIVE
+        )
+        .label("display_name")
     )
-    return [LeaderboardRow.model_validate(row) for row in rows]
+    return select(counts, display_name).order_by(counts.c.outreach_count.desc(), display_name)
