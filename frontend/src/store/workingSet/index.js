@@ -35,9 +35,8 @@ const isRelatedMutation = (action) =>
     !UNRELATED_MUTATIONS.includes(action.meta.arg.endpointName);
 
 const invalidateForLiveEvent = ({ payload: event }, { dispatch, getState }) => {
-    // This phone's own request has updated its voter. Further IDs are those of their household.
-    const isAboutOneVoter = event.topic === "voters" && event.ids.length === 1;
-    if (event.isOwn && (event.topic === "outreach" || isAboutOneVoter)) {
+    // The response to an entry or a void updates the voter.
+    if (event.isOwn && event.topic === "outreach") {
         return;
     }
     const state = getState();
