@@ -1,3 +1,4 @@
+import { buildPage } from "@kinvass/dev/testing/builders";
 import { pressButton, pressControl } from "@kinvass/dev/testing/interactions";
 import { emitLiveEvent } from "@kinvass/dev/testing/liveUpdates";
 import {
@@ -250,4 +251,16 @@ test.each([
     await pressButton("Text (202) 555-0143");
 
     expect(await getSentEntries(device)).toMatchObject(expectedEntries);
+});
+
+test("a voter's details above the work screen follow a live event at once", async () => {
+    const device = await openWorkScreen({ type: "calls", voters: [RUTH] });
+    device.fakeApi.setResponse("getVoter", RUTH);
+    device.fakeApi.setResponse("listOutreach", buildPage([]));
+    await pressButton(/^Ruth Barlow/);
+    device.fakeApi.setResponse("getVoter", { ...RUTH, doNotContactReason: "deceased" });
+
+    await emitLiveEvent(device, { topic: "voters", ids: [RUTH.id] });
+
+    expect(screen.getByText(/deceased/i)).toBeOnTheScreen();
 });

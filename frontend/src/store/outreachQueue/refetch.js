@@ -1,4 +1,4 @@
-/** Updates the cached responses after entries are synced, and then removes those entries. */
+/** Refetches after synced entries and deferred live events, and then removes those entries. */
 import { isAnyOf } from "@reduxjs/toolkit";
 import { api } from "../../api";
 import { getAffectedTags } from "../../api/cacheTags";
@@ -28,7 +28,7 @@ const waitForState = async ({ condition, getState }, predicate, timeoutMs) => {
     }
 };
 
-const refetchAfterSync = async (action, listenerApi) => {
+const refetchWhenAllowed = async (action, listenerApi) => {
     const { condition, delay, dispatch, getState, subscribe, unsubscribe } = listenerApi;
     // One refetch covers every entry that is synced, and every event that is deferred, during the wait.
     unsubscribe();
@@ -49,5 +49,5 @@ const refetchAfterSync = async (action, listenerApi) => {
 export const registerRefetchListener = (startListening) =>
     startListening({
         matcher: isAnyOf(entrySynced, liveRefetchDeferred),
-        effect: refetchAfterSync,
+        effect: refetchWhenAllowed,
     });
