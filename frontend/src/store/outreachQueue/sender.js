@@ -4,11 +4,11 @@ import { createSingleFlightThunk } from "../singleFlight";
 import { selectIsQueueLoaded, selectNextSendableEntry } from "./selectors";
 import {
     attemptFailed,
-    entriesRemoved,
     entryRefused,
     entrySynced,
     queueLoaded,
     queueLoadFailed,
+    voidedEntrySynced,
 } from "./slice";
 import { deleteStoredEntries, readStoredQueue, writeStoredEntries } from "./storage";
 
@@ -58,8 +58,7 @@ const sendEntry = (entry) => async (dispatch, getState, services) => {
 
     if (data?.clientId === entry.clientId) {
         const syncedEntry = { ...entry, ...data, syncState: "synced", syncedAt: Date.now() };
-        // An entry whose first response was lost can be voided before it is replayed.
-        dispatch(data.voidedAt ? entriesRemoved([entry]) : entrySynced(syncedEntry));
+        dispatch(data.voidedAt ? voidedEntrySynced(entry) : entrySynced(syncedEntry));
         await deleteStoredEntries(services, [entry]).catch(ignoreWriteError);
         return true;
     }

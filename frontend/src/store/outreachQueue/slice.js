@@ -60,6 +60,11 @@ export const outreachQueueSlice = createSlice({
             state.heldClientIds = state.heldClientIds.filter((id) => !clientIds.includes(id));
         },
         entrySynced: replaceEntry,
+        /** The server had stored the entry, and it was voided before this replay. */
+        voidedEntrySynced: (state, { payload: { clientId } }) => {
+            state.entries = original(state).entries.filter((entry) => entry.clientId !== clientId);
+            state.failedAttemptCount = 0;
+        },
         entryRefused: replaceEntry,
         entryRetried: replaceEntry,
         attemptFailed: (state) => {
@@ -83,6 +88,7 @@ export const {
     entriesQueued,
     holdEnded,
     entrySynced,
+    voidedEntrySynced,
     entryRefused,
     entryRetried,
     attemptFailed,

@@ -9,7 +9,7 @@ import {
 import { createStoreDevice } from "@kinvass/dev/testing/testStore";
 import { liveEventReceived, liveUpdatesConnected } from "../liveUpdates/actions";
 import { selectTaskVoters } from "../workingSet/selectors";
-import { selectSyncedEntries } from "./selectors";
+import { selectFailedAttemptCount, selectSyncedEntries } from "./selectors";
 
 const UPDATE_DELAY_MS = 1000;
 const RESPONSE_DELAY_MS = 2000;
@@ -53,6 +53,18 @@ test("reopens the slot after a void whose live event was missed", async () => {
     await jest.advanceTimersByTimeAsync(UPDATE_DELAY_MS);
 
     expect(getSlot().isCompleted).toBe(false);
+});
+
+test("resets the backoff when a replayed entry has been voided", async () => {
+    device.fakeApi.setTimeoutError("createOutreach");
+    await logTaskEntry();
+    device.fakeApi.setResponse("createOutreach", ({ body }) =>
+        buildConfirmation({ ...body, voidedAt: new Date().toISOString() }),
+    );
+
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(device.selectState(selectFailedAttemptCount)).toBe(0);
 });
 
 test("reopens the slot when a replayed entry has been voided", async () => {
