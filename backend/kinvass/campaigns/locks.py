@@ -12,6 +12,6 @@ from kinvass.errors import UnauthorizedError
 
 def lock_user_against_deletion(session: Session, *, user_id: UUID) -> None:
     """Call this before inserting a membership, so that an account deletion cannot miss it."""
-    statement = select(User.id).where(User.id == user_id).with_for_update(key_share=True)
+    statement = select(User.id).where(User.id == user_id).with_for_update(read=True, key_share=True)
     if session.scalar(statement) is None:
         raise UnauthorizedError(INVALID_SESSION_MESSAGE)

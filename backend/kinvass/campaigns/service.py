@@ -1,6 +1,7 @@
 from uuid import UUID
+from zlib import crc32
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, func, select
 from sqlalchemy.orm import Session
 
 from kinvass.access import CampaignAccess, lock_manager_access
@@ -42,8 +43,9 @@ def list_campaigns(session: Session, *, user_id: UUID) -> CampaignListResponse:
 def create_campaign(
     session: Session, *, user_id: UUID, body: CampaignCreateRequest
 ) -> CampaignAccess:
-    # The lock also makes a concurrent replay wait, and then find the campaign.
-    lock_user_against_deletion(session, user_id=user_id)
+    # A concurrent replay waits here and then finds the campaign. Locking the user's row instead
+    # would reverse the lock order of an account deletion.
+    session.execute(select(func.pg_advisory_xact_lock(crc32(user_id.bytes))))
     replayed_campaign_id = body.client_id and session.scalar(
         select(Membership.campaign_id).filter_by(user_id=user_id, client_id=body.client_id)
     )
@@ -52,6 +54,7 @@ def create_campaign(
             session, user_id=user_id, campaign_id=replayed_campaign_id, body=body
         )
 
+    lock_user_against_deletion(session, user_id=user_id)
     campaign = Campaign(
         **body.model_dump(exclude={"client_id"}),
         invite_code=generate_invite_code(session),

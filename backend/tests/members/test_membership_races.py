@@ -7,7 +7,7 @@ import pytest
 from kinvass import offboarding
 from kinvass.access import lock_election_access
 from kinvass.campaigns.models import Membership, Role
-from kinvass.campaigns.schemas import CampaignRequest
+from kinvass.campaigns.schemas import CampaignCreateRequest
 from kinvass.campaigns.service import create_campaign, delete_campaign
 from kinvass.matches.models import ContactMatch
 from kinvass.members import service as members_service
@@ -184,7 +184,9 @@ def test_account_deletion_during_campaign_creation_returns_409(builder):
 
     response = send_during_transaction(
         builder,
-        write=partial(create_campaign, user_id=actor.id, body=CampaignRequest(**CAMPAIGN_BODY)),
+        write=partial(
+            create_campaign, user_id=actor.id, body=CampaignCreateRequest(**CAMPAIGN_BODY)
+        ),
         send_request=lambda: actor.delete("/account"),
     )
 
