@@ -13,7 +13,7 @@ from sqlalchemy import Select, bindparam, select
 from sqlalchemy.orm import Session
 
 from kinvass.campaigns.models import Campaign, Membership, MembershipStatus, Role
-from kinvass.database import DISABLE_STATEMENT_TIMEOUT
+from kinvass.database import EXTEND_STATEMENT_TIMEOUT
 from kinvass.elections.models import Election, ElectionStatus
 from kinvass.errors import ConflictError, ForbiddenError, NotFoundError
 
@@ -130,7 +130,7 @@ def require_unclosed_election(election: Election) -> None:
 
 def _lock_campaign(session: Session, campaign_id: UUID) -> None:
     # The holder can copy or delete every voter of the campaign in one statement.
-    session.execute(DISABLE_STATEMENT_TIMEOUT)
+    session.execute(EXTEND_STATEMENT_TIMEOUT)
     session.execute(LOCK_CAMPAIGN, {"campaign_id": campaign_id})
 
 

@@ -15,7 +15,7 @@ POOL_SIZE = 15
 LOCK_TIMEOUT_MS = 8000
 # Retries of a query with a bad plan would otherwise occupy every connection indefinitely.
 STATEMENT_TIMEOUT_MS = 30_000
-DISABLE_STATEMENT_TIMEOUT = text("SET LOCAL statement_timeout = 0")
+EXTEND_STATEMENT_TIMEOUT = text("SET LOCAL statement_timeout = '30min'")
 # The default random_page_cost assumes a spinning disk, and prefers table scans to index lookups.
 PLANNER_OPTIONS = "-c random_page_cost=1.1 -c jit=off"
 

@@ -56,11 +56,11 @@ def test_statement_timeout_returns_503(team, builder, settings, monkeypatch):
     assert response.status_code == 503
 
 
-def test_bulk_writer_has_no_statement_timeout(team, builder):
+def test_bulk_writer_has_a_long_statement_timeout(team, builder):
     with builder.begin_session() as session:
         lock_bulk_access(session, user_id=team.manager.id, election_id=team.election.id)
 
-        assert session.scalar(text("SHOW statement_timeout")) == "0"
+        assert session.scalar(text("SHOW statement_timeout")) == "30min"
 
 
 def test_200_simultaneous_requests_all_succeed(team):
