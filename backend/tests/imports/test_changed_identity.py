@@ -1,7 +1,11 @@
 """Rows that find their voter although neither the ID nor the name and address are equal."""
 
+import pytest
+
 from tests.support.imports import import_lines, list_stored_voters
 from tests.support.outreach import post_outreach
+
+pytestmark = pytest.mark.usefixtures("each_lookup_method")
 
 
 def test_row_that_gains_an_id_finds_a_voter_whose_address_was_edited(team):

@@ -1,4 +1,8 @@
+import pytest
+
 from tests.support.imports import get_issue_rows, import_lines, list_stored_voters
+
+pytestmark = pytest.mark.usefixtures("each_lookup_method")
 
 HEADER = "externalId,firstName,lastName,phone"
 

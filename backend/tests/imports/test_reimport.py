@@ -7,6 +7,8 @@ from kinvass.voters.models import Voter
 from tests.support.concurrency import run_concurrently
 from tests.support.imports import get_issue_rows, import_lines, list_stored_voters
 
+pytestmark = pytest.mark.usefixtures("each_lookup_method")
+
 HEADER = "externalId,firstName,lastName,addressLine,phone,supportLevel,doNotContact"
 
 

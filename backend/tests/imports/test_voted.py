@@ -3,6 +3,8 @@ import pytest
 from kinvass.elections.models import ElectionStatus
 from tests.support.imports import get_issue_rows, import_lines, list_stored_voters
 
+pytestmark = pytest.mark.usefixtures("each_lookup_method")
+
 
 def import_voted_ids(team, *lines, **options):
     return import_lines(team, "externalId,county", *lines, url="/voters/import-voted", **options)
