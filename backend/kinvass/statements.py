@@ -5,10 +5,12 @@ from typing import Any
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import ARRAY, ColumnElement, SQLColumnExpression, Uuid, any_, literal
+from sqlalchemy import ARRAY, ColumnElement, SQLColumnExpression, Uuid, any_, bindparam, literal
 from sqlalchemy.orm import InstrumentedAttribute
 
 from kinvass.model_base import Base
+
+ANY_VOTER_ID = any_(bindparam("voter_ids", type_=ARRAY(Uuid)))
 
 
 def match_any_id(column: SQLColumnExpression[UUID], ids: Collection[UUID]) -> ColumnElement[bool]:

@@ -52,6 +52,9 @@ RECOMPUTE_VOTER = (
 
 
 def recompute_voter(session: Session, *, voter_id: UUID) -> None:
-    """Read all of the locked voter's entries, so that their arrival order has no effect."""
+    """Read all of the locked voter's entries, so that their arrival order has no effect.
+
+    A Voter object that the session has already loaded keeps its earlier values.
+    """
     session.flush()
     session.connection().execute(RECOMPUTE_VOTER, {"voter_id": voter_id})

@@ -8,23 +8,12 @@ the list probes only a short range of that index, and otherwise scans once and s
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import (
-    ARRAY,
-    ColumnElement,
-    Select,
-    Uuid,
-    any_,
-    bindparam,
-    func,
-    select,
-    text,
-    tuple_,
-)
+from sqlalchemy import ColumnElement, Select, func, select, text, tuple_
 from sqlalchemy.orm import Session
 
 from kinvass.access import get_election_access
 from kinvass.pagination import count_rows, decode_cursor, encode_cursor
-from kinvass.statements import list_response_columns
+from kinvass.statements import ANY_VOTER_ID, list_response_columns
 from kinvass.voters.filters import build_voter_condition
 from kinvass.voters.models import Voter
 from kinvass.voters.schemas import (
@@ -41,7 +30,7 @@ PROBED_ROWS_PER_ITEM = 20
 MAX_PRECINCTS = 5000
 SELECT_SUMMARIES = (
     select(*list_response_columns(Voter, VoterSummary), Voter.sort_name)
-    .where(Voter.id == any_(bindparam("voter_ids", type_=ARRAY(Uuid))))
+    .where(Voter.id == ANY_VOTER_ID)
     .order_by(*SORT_COLUMNS)
 )
 

@@ -3,14 +3,14 @@
 from collections import defaultdict
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, case, select
+from sqlalchemy import case, select
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import Session
 
 from kinvass.matches.models import ContactMatch
 from kinvass.outreach.models import Outreach
 from kinvass.outreach.schemas import OutreachSummary
-from kinvass.statements import list_response_columns
+from kinvass.statements import ANY_VOTER_ID, list_response_columns
 from kinvass.tasks.models import TaskVoter
 from kinvass.tasks.progress import IS_VOTER_COMPLETED
 from kinvass.voters.models import Voter
@@ -18,7 +18,6 @@ from kinvass.voters.schemas import VoterDetail
 from kinvass.working_set.queries import SELECT_MATCHES, SELECT_TASK_VOTERS, USER_ID
 from kinvass.working_set.schemas import WorkingSetVoter
 
-ANY_VOTER_ID = any_(bindparam("voter_ids", type_=ARRAY(Uuid)))
 OWN_FOLLOW_UP_DATE = case((Voter.follow_up_user_id == USER_ID, Voter.follow_up_date))
 SELECT_VOTERS = (
     select(*list_response_columns(Voter, VoterDetail), OWN_FOLLOW_UP_DATE.label("follow_up_date"))
