@@ -12,7 +12,7 @@ from sqlalchemy.orm import Session
 
 from kinvass.accounts.models import User
 from kinvass.campaigns.models import Membership, Role
-from kinvass.campaigns.schemas import CampaignRequest
+from kinvass.campaigns.schemas import CampaignCreateRequest
 from kinvass.campaigns.service import create_campaign
 from kinvass.clock import get_now, get_today
 from kinvass.elections.models import Election, ElectionStatus
@@ -64,7 +64,7 @@ def create_demo_campaign(session: Session) -> Demo:
         for index, name in enumerate(VOLUNTEER_NAMES)
     ]
 
-    body = CampaignRequest(name="Ward 4", region_code="US", time_zone=TIME_ZONE)
+    body = CampaignCreateRequest(name="Ward 4", region_code="US", time_zone=TIME_ZONE)
     campaign = create_campaign(session, user_id=manager.id, body=body).campaign
     joined_at = get_now() - timedelta(days=21)
     session.add_all(
